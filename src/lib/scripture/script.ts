@@ -1,0 +1,3 @@
+export const scripts = ['simplified', 'traditional'] as const;
+
+export type Script = (typeof scripts)[number];
