@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { verseRangeSchema } from '@/lib/scripture/reference';
+
+export const topicSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  introduction: z.string(),
+  passages: z.array(verseRangeSchema),
+});
+
+export type Topic = z.infer<typeof topicSchema>;
+
+export interface TopicGroup {
+  id: string;
+  title: string;
+  topics: Topic[];
+}
+
+/** The group whose topics are suggested when the user's status is `struggling`. */
+export const comfortGroupId = 'comfort';
