@@ -56,3 +56,16 @@ export async function getVersesByRange(
   for (const { rangeIndex, ...verse } of rows) versesByRange[rangeIndex]?.push(verse);
   return versesByRange;
 }
+
+/** Returns the verses in canonical order. `verseIds` are values of `getVerseId`. */
+export function getVersesById(
+  database: SqlExecutor,
+  verseIds: readonly number[],
+  script: Script
+): Promise<Verse[]> {
+  return database.getAll<Verse>(
+    `SELECT ${verseColumns[script]} FROM verses
+     WHERE id IN (SELECT value FROM json_each(?)) ORDER BY id`,
+    [JSON.stringify(verseIds)]
+  );
+}
