@@ -1,0 +1,13 @@
+import { resolveProjectPath } from '../scripts/paths';
+import { buildDatabase } from '../scripts/scripture/build-database';
+import { generateStandInRows } from './stand-ins/scripture-text';
+
+export const standInDatabasePath = resolveProjectPath('dev/generated/stand-in-scripture.db');
+
+export function buildStandInDatabase(): Promise<void> {
+  const source = {
+    inputPath: require.resolve('./stand-ins/scripture-text'),
+    getRows: generateStandInRows,
+  };
+  return buildDatabase(source, standInDatabasePath);
+}

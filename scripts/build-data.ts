@@ -1,0 +1,4 @@
+import { buildBundledData } from './bundled-data';
+import { runCommand } from './run-command';
+
+runCommand(buildBundledData);

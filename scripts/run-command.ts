@@ -1,0 +1,7 @@
+/** Runs the body of a command-line script, and reports its failure without a stack trace. */
+export function runCommand(command: () => Promise<void>): void {
+  command().catch((error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exit(1);
+  });
+}

@@ -1,0 +1,6 @@
+module.exports = {
+  rootDir: '../..',
+  testEnvironment: 'node',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  testMatch: ['<rootDir>/test/data/*.test.ts'],
+};
