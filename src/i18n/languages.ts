@@ -1,8 +1,13 @@
-import type { Locale } from 'expo-localization';
+import type { Script } from '@/lib/scripture/script';
 
 export const languages = ['zh-Hans', 'zh-Hant', 'en'] as const;
 
 export type Language = (typeof languages)[number];
+
+export const scriptLanguages: Record<Script, Language> = {
+  simplified: 'zh-Hans',
+  traditional: 'zh-Hant',
+};
 
 const traditionalTagPattern = /^(zh-(Hant|TW|HK|MO)|yue)\b/i;
 
@@ -12,8 +17,11 @@ function matchLanguageTag(languageTag: string): Language | null {
   return /^en\b/i.test(languageTag) ? 'en' : null;
 }
 
-/** Returns the first supported language in `locales`, which is in order of preference. */
-export function selectLanguage(locales: readonly Pick<Locale, 'languageTag'>[]): Language {
-  const matches = locales.map(({ languageTag }) => matchLanguageTag(languageTag));
-  return matches.find((language) => language !== null) ?? 'en';
+/** Returns the first supported language in `languageTags`, which is in order of preference. */
+export function selectLanguage(languageTags: readonly string[]): Language {
+  return languageTags.map(matchLanguageTag).find((language) => language !== null) ?? 'en';
+}
+
+export function getDefaultScript(language: Language): Script {
+  return language === 'zh-Hant' ? 'traditional' : 'simplified';
 }

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+import type { VerseRange } from '@/lib/scripture/reference';
+
+/** A screen that a link opened has no history, so it returns to Today. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Pushes the reader at `range`, so that Back returns to the current screen. */
+export function openPassage({ book, chapter, verseStart, verseEnd }: VerseRange): void {
+  router.push({ pathname: '/passage', params: { book, chapter, verse: verseStart, verseEnd } });
+}
+
+/** Selects a tab, closing any screens that are above the tabs. */
+export function openTab(path: '/' | '/bible' | '/plans' | '/notes' | '/more'): void {
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.replace(path);
+}

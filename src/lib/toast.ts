@@ -1,0 +1,19 @@
+import Toast from 'react-native-toast-message';
+
+export interface ToastContent {
+  message: string;
+  tone?: 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+const shortDurationMs = 2500;
+const longDurationMs = 7000;
+
+export function showToast(content: ToastContent): void {
+  const needsAttention = content.action !== undefined || content.tone === 'error';
+  Toast.show({
+    type: 'message',
+    props: content,
+    visibilityTime: needsAttention ? longDurationMs : shortDurationMs,
+  });
+}
