@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { serifFonts } from '@/constants/fonts';
+import { useLocale } from '@/contexts/locale-context';
+import { useReadingState } from '@/data/reading/reading-store';
+import { scriptLanguages } from '@/i18n/languages';
+
+import { Text } from './text';
+import type { TextProps } from './text';
+
+interface ReadingTextProps extends Omit<TextProps, 'variant'> {
+  /**
+   * `scripture` follows the script setting and `content` the interface language. `latin` is for
+   * English scripture and Greek, and `system` for text that the user or a provider wrote.
+   */
+  font?: 'scripture' | 'content' | 'latin' | 'system';
+  /** The size relative to the reading font size. */
+  scale?: number;
+  /** True inside another `ReadingText`, whose line height it inherits. */
+  isInline?: boolean;
+}
+
+const minFontSize = 13;
+
+/** Long text, in the size and line spacing of the reading settings. */
+export function ReadingText({
+  font = 'scripture',
+  scale = 1,
+  isInline,
+  style,
+  ...props
+}: ReadingTextProps): ReactNode {
+  const { language, script } = useLocale();
+  const baseFontSize = useReadingState((state) => state.fontSize);
+  const lineSpacing = useReadingState((state) => state.lineSpacing);
+
+  const fontSize = Math.max(minFontSize, Math.round(baseFontSize * scale));
+  const lineHeight = isInline ? undefined : Math.round(fontSize * lineSpacing);
+  const fontFamilies = {
+    scripture: serifFonts[scriptLanguages[script]].regular,
+    content: serifFonts[language].regular,
+    latin: serifFonts.en.regular,
+    system: undefined,
+  };
+
+  return (
+    <Text {...props} style={[{ fontFamily: fontFamilies[font], fontSize, lineHeight }, style]} />
+  );
+}

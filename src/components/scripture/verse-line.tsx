@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/text';
+import { spacing } from '@/constants/layout';
+import type { Verse } from '@/data/scripture/verse';
+import { formatVerseNumbers } from '@/lib/scripture/format-reference';
+
+interface VerseLineProps {
+  verse: Pick<Verse, 'verse' | 'verseEnd'>;
+  children: ReactNode;
+}
+
+/** A verse's text with its number in the margin. */
+export function VerseLine({ verse, children }: VerseLineProps): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Text variant="caption" color="accent" style={styles.number}>
+        {formatVerseNumbers(verse.verse, verse.verseEnd)}
+      </Text>
+      <View style={styles.text}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  number: { minWidth: 20, fontWeight: '700', textAlign: 'right' },
+  text: { flex: 1 },
+});
