@@ -1,8 +1,19 @@
-const createProject = (platform) => ({
+const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  testMatch: ['<rootDir>/{src,scripts,dev,plugins}/**/*.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/test/support/native-view-mocks.js'],
+  testMatch,
 });
 
-module.exports = { projects: [createProject('ios')] };
+const unitTests = '<rootDir>/{src,scripts,dev,plugins}/**/*.test.{ts,tsx}';
+const acceptanceTests = '<rootDir>/test/acceptance/**/*.test.tsx';
+
+module.exports = {
+  projects: [
+    createProject('ios', [unitTests, acceptanceTests]),
+    createProject('android', [acceptanceTests]),
+  ],
+  // The first screen test of a file loads every route, and transforms them if the cache is cold.
+  testTimeout: 120_000,
+};

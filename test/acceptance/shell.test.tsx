@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp } from '../support/render-app';
+import { createTestServices } from '../support/test-services';
+
+test('a failed start-up shows its screen', async () => {
+  const services = await createTestServices();
+  services.storage.condition = 'failingReads';
+
+  await renderApp(services);
+
+  expect(screen.getByText('灯下没能启动')).toBeVisible();
+});
+
+test('Retry starts the app once storage works again', async () => {
+  const services = await createTestServices();
+  services.storage.condition = 'failingReads';
+  await renderApp(services);
+  services.storage.condition = 'working';
+
+  await pressControl('重试');
+
+  expect(screen.getByRole('tab', { name: '今日', selected: true })).toBeVisible();
+});
+
+test.each([
+  ['zh-CN', '圣经'],
+  ['zh-HK', '聖經'],
+  ['en-US', 'Bible'],
+])('a %s device labels the Bible tab %s', async (languageTag, expectedLabel) => {
+  const services = await createTestServices();
+  services.system.languageTags = [languageTag];
+
+  await renderApp(services);
+
+  expect(screen.getByRole('tab', { name: expectedLabel })).toBeVisible();
+});
+
+test('the stored theme sets the colour scheme of native dialogs', async () => {
+  const services = await createTestServices({ theme: 'dark' });
+
+  await renderApp(services);
+
+  expect(services.system.setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('an unknown link offers the way back to Today', async () => {
+  await renderApp(await createTestServices(), '/unknown');
+
+  await pressControl('回到今日');
+
+  expect(screen).toHavePathname('/');
+});
