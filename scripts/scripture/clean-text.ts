@@ -21,6 +21,9 @@ const misconvertedVerses = new Set([
   'Amos 6:1',
 ]);
 
+// Leviticus 19:10 has 你―们 for ―你们.
+const misplacedDashPattern = /你([―─])(?=[们們])/;
+
 // The title of Psalm 120 has nested brackets, and that of Psalm 101 has its full stop outside.
 const psalmTitlePattern = /^（((?:[^（）]|（[^（）]*）)+?)。?）。?/;
 
@@ -31,14 +34,17 @@ function removeArtifacts(text: string): string {
 function cleanText(text: string): string {
   return removeArtifacts(text)
     .replace(/[・．•‧]/g, '·')
-    .replace(/\.{3,}/g, '……');
+    .replace(/\.{3,}/g, '……')
+    .replace(misplacedDashPattern, '$1你');
 }
 
 function correctSimplifiedSpelling(text: string, reference: VerseReference): string {
   const modernText = text
     .replace(/甚么/g, '什么')
     .replace(/彷佛/g, '仿佛')
-    .replace(/大麻疯/g, '大麻风');
+    .replace(/大麻疯/g, '大麻风')
+    .replace(/([锻精])链/g, '$1炼')
+    .replace(/銹/g, '锈');
   return misconvertedVerses.has(formatVerse(reference, 'english'))
     ? modernText.replace(/着(?=[名书])/, '著')
     : modernText;

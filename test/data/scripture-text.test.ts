@@ -75,7 +75,7 @@ describe.each(scripts)('the %s text', (script) => {
 });
 
 it('has modern spellings in the simplified text', async () => {
-  expect(await findReferences(/甚么|彷佛|麻疯/)).toEqual([]);
+  expect(await findReferences(/甚么|彷佛|麻疯|[锻精]链|銹/)).toEqual([]);
 });
 
 it('restores 著 in five simplified verses only', async () => {

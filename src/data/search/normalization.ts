@@ -25,5 +25,7 @@ export function createTextNormalizer(characterMap: Iterable<[string, string]>): 
       .replace(/[A-Z]/g, (letter) => letter.toLowerCase())
       .replace(/甚么/g, '什么')
       .replace(/彷/g, '仿')
-      .replace(/麻疯/g, '麻风');
+      .replace(/麻疯/g, '麻风')
+      .replace(/([锻精])链/g, '$1炼')
+      .replace(/銹/g, '锈');
 }

@@ -3,7 +3,9 @@ import type { Script } from './script';
 
 export type BookNameStyle = Script | 'english';
 
-export type Testament = 'old' | 'new';
+export const testaments = ['old', 'new'] as const;
+
+export type Testament = (typeof testaments)[number];
 
 export interface Book {
   /** 1 (Genesis) to 66 (Revelation). */

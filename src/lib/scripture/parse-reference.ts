@@ -1,5 +1,6 @@
 import { findBookByName } from './book-lookup';
 import { numeralPattern, parseNumeral } from './parse-numeral';
+import { expandToMergedVerses, getChapterRange } from './reference';
 import type { ChapterReference, VerseRange } from './reference';
 import { getChapterCount, getVerseCount } from './versification';
 
@@ -8,7 +9,7 @@ export type ValidReference =
   | ({ kind: 'chapter' } & ChapterReference)
   | ({ kind: 'range' } & VerseRange);
 
-export type OutOfRangeReference =
+type OutOfRangeReference =
   | { kind: 'chapterOutOfRange'; book: number; chapterCount: number }
   | { kind: 'verseOutOfRange'; book: number; chapter: number; verseCount: number }
   | { kind: 'reversedRange' };
@@ -27,6 +28,13 @@ const verseOnlyShape = /^#节?(-#?节?)?$/;
 
 export function isValidReference(reference: ParsedReference): reference is ValidReference {
   return reference.kind === 'book' || reference.kind === 'chapter' || reference.kind === 'range';
+}
+
+/** Returns the verses that `reference` opens, which for a book are its first chapter. */
+export function getReferenceRange(reference: ValidReference): VerseRange {
+  return reference.kind === 'range'
+    ? expandToMergedVerses(reference)
+    : getChapterRange({ chapter: 1, ...reference });
 }
 
 function resolveNumbers(book: number, numbers: number[]): ParsedReference {

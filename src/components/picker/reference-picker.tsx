@@ -1,0 +1,113 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/chip';
+import { ChipGroup } from '@/components/chip-group';
+import { maxContentWidth, spacing } from '@/constants/layout';
+import { getTestament, testaments } from '@/lib/scripture/books';
+import { getReferenceRange } from '@/lib/scripture/parse-reference';
+import type { ValidReference } from '@/lib/scripture/parse-reference';
+
+import { BookGrid } from './book-grid';
+import type { BookIndexProps } from './book-index-props';
+import { BookList } from './book-list';
+import { ChapterPanel } from './chapter-panel';
+import type { SelectionProps } from './chapter-panel';
+import { ReferenceField } from './reference-field';
+import { useScrollIntoView } from './use-scroll-into-view';
+
+interface ReferencePickerProps extends SelectionProps {
+  layout?: 'grid' | 'list';
+  /** `verse` always asks for the verse, and `chapter` leaves that to the user. */
+  mode?: 'chapter' | 'verse';
+}
+
+function BookIndex({
+  layout,
+  ...props
+}: Pick<ReferencePickerProps, 'layout'> & Omit<BookIndexProps, 'onExpandedLayout'>): ReactNode {
+  const { scrollViewProps, scrollIntoView } = useScrollIntoView();
+  const Books = layout === 'list' ? BookList : BookGrid;
+  return (
+    <ScrollView
+      {...scrollViewProps}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.books}
+    >
+      <Books {...props} onExpandedLayout={scrollIntoView} />
+    </ScrollView>
+  );
+}
+
+function PickerContent({ layout, mode, ...selectionProps }: ReferencePickerProps): ReactNode {
+  const { currentChapter, onSelect, onSelectBook } = selectionProps;
+  const { t } = useTranslation('picker');
+  const [expandedBook, setExpandedBook] = useState(currentChapter?.book ?? null);
+  const [testament, setTestament] = useState(getTestament(expandedBook ?? 1));
+  const [isVerseRequested, setIsVerseRequested] = useState(false);
+
+  const selectTypedReference = (reference: ValidReference): void => {
+    if (reference.kind === 'book' && onSelectBook) onSelectBook(reference.book);
+    else onSelect(getReferenceRange(reference), reference.kind === 'range' ? 'verse' : 'chapter');
+  };
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.controls}>
+        <ReferenceField onSubmit={selectTypedReference} />
+        <View style={styles.chips}>
+          <ChipGroup
+            values={testaments}
+            selectedValue={testament}
+            getLabel={(value) => t(`testaments.${value}`)}
+            onSelect={setTestament}
+          />
+          {mode !== 'verse' && (
+            <Chip
+              icon="hash"
+              label={t('chooseVerse')}
+              isSelected={isVerseRequested}
+              onPress={() => setIsVerseRequested(!isVerseRequested)}
+            />
+          )}
+        </View>
+      </View>
+      <BookIndex
+        key={testament}
+        layout={layout}
+        testament={testament}
+        expandedBook={expandedBook}
+        onToggleBook={(book) => setExpandedBook(book === expandedBook ? null : book)}
+        renderChapters={(book, width) => (
+          <ChapterPanel
+            key={book}
+            {...selectionProps}
+            book={book}
+            width={width}
+            asksForVerse={mode === 'verse' || isVerseRequested}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+/** Fills its parent. It opens at the current book, and again whenever that book changes. */
+export function ReferencePicker(props: ReferencePickerProps): ReactNode {
+  return <PickerContent key={props.currentChapter?.book} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, width: '100%', maxWidth: maxContentWidth, alignSelf: 'center' },
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  books: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xl },
+});

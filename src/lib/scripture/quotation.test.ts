@@ -1,0 +1,17 @@
+import { createQuotation } from './quotation';
+
+describe('createQuotation', () => {
+  it.each([
+    ['removes a note', '甲（或译：乙）丙。', '甲丙。'],
+    ['removes a note that closes in a later verse', '甲。（有古卷加：乙；', '甲。'],
+    ['removes an unmatched opening mark', '「甲说：『乙。』', '甲说：『乙。』'],
+    ['removes unmatched closing marks', '甲。』」乙说：「丙。」', '甲。乙说：「丙。」'],
+    ['ends an unfinished Chinese sentence', '甲，乙；', '甲，乙。'],
+    ['keeps a question mark', '甲？', '甲？'],
+    ['ends an unfinished English sentence', '“One, two;', 'One, two.'],
+    ['keeps apostrophes', 'Don’t take Moses’ rod.’”', 'Don’t take Moses’ rod.'],
+    ['keeps matched English marks', 'He said, ‘Don’t go.’”', 'He said, ‘Don’t go.’'],
+  ])('%s', (_, text, expected) => {
+    expect(createQuotation(text)).toBe(expected);
+  });
+});
