@@ -1,0 +1,41 @@
+import type { VerseRange } from '@/lib/scripture/reference';
+
+import type { Favorite, Highlight, HighlightColor, Note } from './annotation';
+import { hasOverlap, isSameRange } from './range-rules';
+
+export interface ChapterAnnotations {
+  highlights: Highlight[];
+  favorites: Favorite[];
+  notes: Note[];
+}
+
+/** Returns null if no verse of `range` is highlighted, and `mixed` if its verses differ. */
+export function getRangeColor(
+  highlights: readonly Highlight[],
+  range: VerseRange
+): HighlightColor | 'mixed' | null {
+  const getVerseColor = (verse: number): HighlightColor | null => {
+    const verseRange = { ...range, verseStart: verse, verseEnd: verse };
+    return highlights.find((highlight) => hasOverlap(highlight, verseRange))?.color ?? null;
+  };
+
+  const firstColor = getVerseColor(range.verseStart);
+  for (let verse = range.verseStart + 1; verse <= range.verseEnd; verse++) {
+    if (getVerseColor(verse) !== firstColor) return 'mixed';
+  }
+  return firstColor;
+}
+
+/** Only the exact range counts, so that a verse and the passage around it can both be favourites. */
+export function isFavoriteRange(favorites: readonly Favorite[], range: VerseRange): boolean {
+  return favorites.some((favorite) => isSameRange(favorite, range));
+}
+
+export function getRangeNotes(notes: readonly Note[], range: VerseRange): Note[] {
+  return notes.filter((note) => hasOverlap(note, range));
+}
+
+/** A note is marked once, after its last verse. */
+export function hasNoteMarker(notes: readonly Note[], range: VerseRange): boolean {
+  return getRangeNotes(notes, range).some((note) => note.verseEnd <= range.verseEnd);
+}
