@@ -22,3 +22,7 @@ export type JournalRow = Omit<JournalEntry, 'favourite'> & { favourite: number }
 export function parseJournalRow(row: JournalRow): JournalEntry {
   return { ...row, favourite: row.favourite === 1 };
 }
+
+export function hasJournalText({ text }: JournalEntry): boolean {
+  return text.trim() !== '';
+}
