@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { useReminderSynchronization, useReminderTaps } from '@/data/reminders/reminder-hooks';
 import { useUpdateSettings } from '@/data/settings/settings-hooks';
 import { getCurrentTimestamp } from '@/lib/dates/timestamp';
 
@@ -8,6 +9,8 @@ function RunningTasks(): ReactNode {
   const { mutate: updateSettings } = useUpdateSettings();
 
   useEffect(() => updateSettings({ lastOpenedAt: getCurrentTimestamp() }), [updateSettings]);
+  useReminderSynchronization();
+  useReminderTaps();
 
   return null;
 }
