@@ -1,0 +1,1 @@
+export { EditPrayerScreen as default } from '@/features/prayer/prayer-editor-screens';

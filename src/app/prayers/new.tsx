@@ -1,0 +1,1 @@
+export { NewPrayerScreen as default } from '@/features/prayer/prayer-editor-screens';
