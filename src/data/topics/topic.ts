@@ -19,3 +19,15 @@ export interface TopicGroup {
 
 /** The group whose topics are suggested when the user's status is `struggling`. */
 export const comfortGroupId = 'comfort';
+
+export interface TopicLocation {
+  topic: Topic;
+  group: TopicGroup;
+  groupIndex: number;
+}
+
+export function findTopic(groups: readonly TopicGroup[], id: string): TopicLocation | undefined {
+  return groups
+    .flatMap((group, groupIndex) => group.topics.map((topic) => ({ topic, group, groupIndex })))
+    .find(({ topic }) => topic.id === id);
+}

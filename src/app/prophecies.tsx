@@ -1,0 +1,1 @@
+export { PropheciesScreen as default } from '@/features/topics/prophecies-screen';
