@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { MoreScreen as default } from '@/features/settings/more-screen';

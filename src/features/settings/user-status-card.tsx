@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/card';
+import { ChipGroup } from '@/components/chip-group';
+import { Text } from '@/components/text';
+import { spacing } from '@/constants/layout';
+import { userStatusValues } from '@/data/settings/settings';
+import { useSettings, useUpdateSettings } from '@/data/settings/settings-hooks';
+import { getCurrentTimestamp } from '@/lib/dates/timestamp';
+
+export function UserStatusCard(): ReactNode {
+  const { t } = useTranslation('settings');
+  const { userStatus } = useSettings();
+  const { mutate: updateSettings } = useUpdateSettings();
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="strong">
+        {t('status.title')}
+      </Text>
+      <Text variant="secondary" color="textSecondary">
+        {t('status.hint')}
+      </Text>
+      <ChipGroup
+        values={userStatusValues}
+        selectedValue={userStatus?.value ?? null}
+        getLabel={(value) => t(`status.values.${value}`)}
+        style={styles.chips}
+        chipStyle={styles.chip}
+        onSelect={(value) =>
+          updateSettings({ userStatus: { value, setAt: getCurrentTimestamp() } })
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  chips: { marginTop: spacing.xs, columnGap: spacing.xs },
+  chip: { flexGrow: 1 },
+});
