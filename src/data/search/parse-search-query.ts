@@ -16,12 +16,20 @@ const keywordSeparatorPattern = /[\s\u200b，。；：！？、（）…—―�
 // An input method shows unfinished pinyin (ai'shi) or Zhuyin (ㄞˋ) inside the text field.
 const compositionPattern = /[a-zａ-ｚü]+['’]?|[ㄅ-ㄩˊˇˋ˙]/gi;
 
+const chineseCharacterPattern = /[\u3400-\u9fff]/;
+
 export function hasLatinLetters(query: string): boolean {
   return /[a-zａ-ｚ]/i.test(query);
 }
 
+export function isOnlyComposition(query: string): boolean {
+  return query.trim() !== '' && query.replace(compositionPattern, '').trim() === '';
+}
+
 /** Returns the distinct normalized keywords of `query`, without its Latin or Zhuyin letters. */
 export function parseKeywords(query: string, normalizeText: TextNormalizer): string[] {
+  if (hasLatinLetters(query) && !chineseCharacterPattern.test(query)) return [];
+
   const text = olderSpellings.reduce(
     (result, [olderSpelling, spelling]) => result.replaceAll(olderSpelling, spelling),
     normalizeText(query.replace(compositionPattern, ' '))

@@ -31,7 +31,7 @@ describe('searchVerseIds', () => {
     expect(await findReferences(query)).toEqual(expected);
   });
 
-  it.each(['', '，', 'love', '电脑', '爱%', '神_', "爱'", '"爱"', '爱\\', '爱😀'])(
+  it.each(['', '，', 'love', 'John 3', '电脑', '爱%', '神_', "爱'", '"爱"', '爱\\', '爱😀'])(
     'finds nothing for "%s"',
     async (query) => {
       expect(await findReferences(query)).toEqual([]);
