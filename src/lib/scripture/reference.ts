@@ -31,6 +31,16 @@ export const verseRangeSchema = chapterReferenceSchema
     error: 'verseEnd does not exist in chapter',
   });
 
+/** Parses the parameters of a route, which are strings, as a `VerseRange`. */
+export const verseRangeParametersSchema = z
+  .object({
+    book: z.coerce.number(),
+    chapter: z.coerce.number(),
+    verseStart: z.coerce.number(),
+    verseEnd: z.coerce.number(),
+  })
+  .pipe(verseRangeSchema);
+
 export type ChapterReference = z.infer<typeof chapterReferenceSchema>;
 export type VerseReference = z.infer<typeof verseReferenceSchema>;
 export type VerseRange = z.infer<typeof verseRangeSchema>;

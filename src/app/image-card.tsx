@@ -1,0 +1,1 @@
+export { ImageCardScreen as default } from '@/features/image-card/image-card-screen';

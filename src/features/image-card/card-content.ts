@@ -1,0 +1,42 @@
+import { joinEnglishText } from '@/data/english/alignment';
+import type { AlignedVerse } from '@/data/english/alignment';
+import { joinVerseText } from '@/data/scripture/verse';
+import { createReferenceFormatter } from '@/i18n/reference-formatter';
+import { formatRange } from '@/lib/scripture/format-reference';
+import { createQuotation } from '@/lib/scripture/quotation';
+import type { VerseRange } from '@/lib/scripture/reference';
+import type { Script } from '@/lib/scripture/script';
+
+import type { CardText } from './card-layout';
+
+export const translationChoices = ['cuv', 'web', 'both'] as const;
+
+export type TranslationChoice = (typeof translationChoices)[number];
+
+export interface CardContent {
+  texts: CardText[];
+  reference: string;
+}
+
+/** Falls back to Chinese where the English text is not installed or lacks the verses. */
+export function createCardContent(
+  rows: AlignedVerse[],
+  range: VerseRange,
+  choice: TranslationChoice,
+  script: Script
+): CardContent {
+  const chineseVerses = rows.flatMap((row) => row.chinese ?? []);
+  const chinese: CardText = {
+    language: 'chinese',
+    text: createQuotation(joinVerseText(chineseVerses)),
+  };
+  const english: CardText = { language: 'english', text: createQuotation(joinEnglishText(rows)) };
+
+  if (choice === 'cuv' || english.text === '')
+    return { texts: [chinese], reference: formatRange(range, script) };
+  if (choice === 'web') return { texts: [english], reference: formatRange(range, 'english') };
+  return {
+    texts: [chinese, english],
+    reference: createReferenceFormatter('en', script).formatRange(range),
+  };
+}
