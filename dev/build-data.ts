@@ -6,6 +6,7 @@ import { writeFileAtomically } from '../scripts/incremental-build';
 import { bundledDatabasePath, resolveProjectPath } from '../scripts/paths';
 import { runCommand } from '../scripts/run-command';
 import { SourceUnavailableError } from '../scripts/scripture/source-files';
+import { buildProviderData } from './provider-data';
 import { buildStandInDatabase, standInDatabasePath } from './stand-in-database';
 
 const devDatabasePath = resolveProjectPath('dev/generated/scripture.db');
@@ -16,6 +17,7 @@ function copyToDevDatabase(databasePath: string): void {
 }
 
 runCommand(async () => {
+  await buildProviderData();
   try {
     await buildBundledData();
     copyToDevDatabase(bundledDatabasePath);

@@ -1,9 +1,11 @@
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from '@/services/device-services';
+import { deviceFileStorage } from '@/services/file-storage';
 import type { Services } from '@/services/services';
 
 import { BrowserDateTimePicker } from './browser/date-time-picker';
+import { browserFileStorage } from './browser/file-storage';
 import { browserNotifier } from './browser/notifier';
 import { browserSharing } from './browser/sharing';
 import { browserSystem } from './browser/system';
@@ -11,7 +13,10 @@ import { installBrowserControls, installDevMenuControls } from './condition-cont
 import manifest from './generated/manifest.json';
 import assetId from './generated/scripture.db';
 import { openDevRecordsDatabase } from './records-database';
+import { createStandInAudioApi } from './stand-ins/audio-api';
+import { standInEnglishTextApi } from './stand-ins/english-text-api';
 import { standInNetwork } from './stand-ins/network';
+import { standInStudyApi } from './stand-ins/study-api';
 
 /** On a phone only the providers are replaced. The browser also needs the device APIs replaced. */
 export function createDevServices(): Services {
@@ -19,6 +24,9 @@ export function createDevServices(): Services {
     ...createDeviceServices({ assetId, contentHash: manifest.contentHash }),
     openRecordsDatabase: openDevRecordsDatabase,
     network: standInNetwork,
+    audioApi: createStandInAudioApi(deviceFileStorage),
+    englishTextApi: standInEnglishTextApi,
+    studyApi: standInStudyApi,
   };
 
   if (Platform.OS !== 'web') {
@@ -30,8 +38,10 @@ export function createDevServices(): Services {
   return {
     ...phoneServices,
     DateTimePicker: BrowserDateTimePicker,
+    fileStorage: browserFileStorage,
     notifier: browserNotifier,
     sharing: browserSharing,
     system: browserSystem,
+    audioApi: createStandInAudioApi(browserFileStorage),
   };
 }

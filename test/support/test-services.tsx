@@ -9,8 +9,13 @@ import { saveStoredValues } from '@/data/settings/stored-values';
 import { createDatabase } from '@/lib/database/database';
 
 import { injectStorageFailures } from '../../dev/failing-connection';
+import { FakeAudioApi } from '../fakes/fake-audio-api';
+import { FakeAudioPlayer } from '../fakes/fake-audio-player';
+import { FakeEnglishTextApi } from '../fakes/fake-english-text-api';
+import { FakeFileStorage } from '../fakes/fake-file-storage';
 import { FakeNetwork } from '../fakes/fake-network';
 import { FakeNotifier } from '../fakes/fake-notifier';
+import { FakeStudyApi } from '../fakes/fake-study-api';
 import { FakeSystem } from '../fakes/fake-system';
 import { openRecordsDatabase } from './records-database';
 import { openSqliteConnection } from './sqlite-connection';
@@ -31,6 +36,7 @@ export async function createTestServices(storedValues = {}) {
   await saveStoredValues(recordsDatabase, { hasCompletedOnboarding: true, ...storedValues });
   const scriptureDatabase = openStandInDatabase();
   const storage = { condition: 'working' };
+  const fileStorage = new FakeFileStorage();
 
   return {
     recordsDatabase,
@@ -43,10 +49,16 @@ export async function createTestServices(storedValues = {}) {
     openScriptureDatabase: async () => scriptureDatabase,
     loadFonts: async () => undefined,
     createId: randomUUID,
+    setKeepAwake: jest.fn(),
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
+    audioPlayer: new FakeAudioPlayer(),
+    fileStorage,
     network: new FakeNetwork(),
     notifier: new FakeNotifier(),
     system: new FakeSystem(),
+    audioApi: new FakeAudioApi(fileStorage),
+    englishTextApi: new FakeEnglishTextApi(fileStorage),
+    studyApi: new FakeStudyApi(),
     sharing: {
       copyText: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),

@@ -1,0 +1,1 @@
+export { BookDownloadsScreen as default } from '@/features/downloads/book-downloads-screen';

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/contexts/services-context';
+
+/** Returns true until the device reports otherwise. */
+export function useIsOnline(): boolean {
+  const { network } = useServices();
+  const [isOnline, setIsOnline] = useState(true);
+
+  useEffect(() => {
+    void network.isOnline().then(setIsOnline);
+    return network.subscribe(setIsOnline);
+  }, [network]);
+
+  return isOnline;
+}
