@@ -22,6 +22,8 @@ interface SheetProps {
   backdrop?: 'dimmed' | 'transparent' | 'none';
   /** False leaves vertical drags on the content to a native control, such as picker wheels. */
   isContentDraggable?: boolean;
+  /** True fixes the sheet at its maximum height. `children` then supply the title and scrolling. */
+  isFullHeight?: boolean;
   onClose: () => void;
   /** Rendered in a portal at the root, outside the contexts of the current route. */
   children: ReactNode;
@@ -65,16 +67,34 @@ function Handle(): ReactNode {
   );
 }
 
-function OpenSheet({
-  title,
-  backdrop = 'dimmed',
-  isContentDraggable = true,
-  onClose,
-  children,
-}: SheetProps): ReactNode {
+function ScrollingContent({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetScrollView bounces={false}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        {title !== undefined && (
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="x" size={20} label={t('actions.close')} onPress={onClose} />
+          </View>
+        )}
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+function OpenSheet(props: SheetProps): ReactNode {
+  const { backdrop = 'dimmed', isContentDraggable = true, isFullHeight, onClose, children } = props;
+  const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const maxHeight = height - insets.top - spacing.xl;
   const modalRef = useRef<BottomSheetModal>(null);
 
   useBackHandler(onClose);
@@ -104,29 +124,22 @@ function OpenSheet({
       activeOffsetY={[-8, 8]}
       failOffsetX={[-8, 8]}
       topInset={insets.top}
-      maxDynamicContentSize={height - insets.top - spacing.xl}
+      enableDynamicSizing={!isFullHeight}
+      maxDynamicContentSize={maxHeight}
+      snapPoints={isFullHeight ? [maxHeight] : undefined}
       style={{ marginHorizontal: Math.max(0, (width - maxSheetWidth) / 2) }}
       backdropComponent={backdrops[backdrop]}
       backgroundComponent={Background}
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView bounces={false}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          {title !== undefined && (
-            <View style={styles.header}>
-              <Text role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="x" size={20} label={t('actions.close')} onPress={onClose} />
-            </View>
-          )}
+      {isFullHeight ? (
+        <View onAccessibilityEscape={onClose} style={styles.fullHeightContent}>
           {children}
         </View>
-      </BottomSheetScrollView>
+      ) : (
+        <ScrollingContent {...props} />
+      )}
     </BottomSheetModal>
   );
 }
@@ -146,6 +159,7 @@ const styles = StyleSheet.create({
   handleArea: { alignItems: 'center', paddingVertical: spacing.sm },
   handle: { width: 36, height: 4, borderRadius: radii.pill },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  fullHeightContent: { flex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

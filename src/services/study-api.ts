@@ -1,0 +1,52 @@
+import type { VerseReference } from '@/lib/scripture/reference';
+import type { Script } from '@/lib/scripture/script';
+import type { StrongsNumber } from '@/lib/study/strongs-number';
+
+export interface StudyWord {
+  /** The inflected form. */
+  text: string;
+  lemma: string;
+  gloss: string;
+  partOfSpeech: string;
+  morphology: string;
+  remark: string;
+  strongsNumber: StrongsNumber | null;
+}
+
+export interface WordAnalysis {
+  /** `+` signs enclose the readings of a textual variant. */
+  greekText: string;
+  literalTranslation: string;
+  words: StudyWord[];
+}
+
+export interface Cognate {
+  strongsNumber: StrongsNumber;
+  lemma: string;
+  gloss: string;
+}
+
+/** The texts are hard-wrapped and contain the provider's markup. Either may be empty. */
+export interface DictionaryEntry {
+  lemma: string;
+  chineseText: string;
+  englishText: string;
+  cognates: Cognate[];
+}
+
+/** The commentary on the whole passage that contains a verse. */
+export interface Commentary {
+  title: string;
+  /** A hard-wrapped outline that contains the provider's markup. */
+  text: string;
+}
+
+/** Each call resolves to null if the provider has no record, and rejects on any failure. */
+export interface StudyApi {
+  getWordAnalysis: (reference: VerseReference, script: Script) => Promise<WordAnalysis | null>;
+  getDictionaryEntry: (
+    strongsNumber: StrongsNumber,
+    script: Script
+  ) => Promise<DictionaryEntry | null>;
+  getCommentary: (reference: VerseReference, script: Script) => Promise<Commentary | null>;
+}
