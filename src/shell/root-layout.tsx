@@ -6,8 +6,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from '@/components/toast-host';
 import { useTheme } from '@/contexts/theme-context';
+import { PlayerSheet } from '@/features/audio/player-sheet';
 
 import { BackgroundTasks } from './background-tasks';
+import { PlayerProvider } from './player-provider';
 
 // No route uses a native modal presentation: on iOS it would cover the sheets and toasts.
 export function RootLayout(): ReactNode {
@@ -15,14 +17,17 @@ export function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider preload={false}>
-        <BottomSheetModalProvider>
-          <Stack
-            screenOptions={{
-              headerShown: false,
-              contentStyle: { backgroundColor: colors.background },
-            }}
-          />
-        </BottomSheetModalProvider>
+        <PlayerProvider>
+          <BottomSheetModalProvider>
+            <Stack
+              screenOptions={{
+                headerShown: false,
+                contentStyle: { backgroundColor: colors.background },
+              }}
+            />
+            <PlayerSheet />
+          </BottomSheetModalProvider>
+        </PlayerProvider>
         <ToastHost />
         <BackgroundTasks />
       </KeyboardProvider>

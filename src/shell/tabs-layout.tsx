@@ -1,6 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { MiniPlayer } from '@/components/mini-player';
 import { useTheme } from '@/contexts/theme-context';
 
 import { TabBar, tabs } from './tab-bar';
@@ -9,7 +11,12 @@ export function TabsLayout(): ReactNode {
   const { colors } = useTheme();
   return (
     <Tabs
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <View style={{ backgroundColor: colors.background }}>
+          <MiniPlayer />
+          <TabBar {...props} />
+        </View>
+      )}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
     >
       {tabs.map(({ routeName }) => (

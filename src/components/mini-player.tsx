@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { maxContentWidth, spacing } from '@/constants/layout';
+import { useTheme } from '@/contexts/theme-context';
+import { formatRate } from '@/data/audio/format-playback';
+import { usePlayer, usePlayerState } from '@/data/audio/player-hooks';
+import { getPlayedFraction } from '@/data/audio/player-rules';
+import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
+import type { ChapterReference } from '@/lib/scripture/reference';
+
+import { Card } from './card';
+import { IconButton } from './icon-button';
+import { ChapterArtwork } from './player/chapter-artwork';
+import { PlayButton } from './player/play-button';
+import { useModeLabel } from './player/use-mode-label';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+function ChapterSummary({ chapter }: { chapter: ChapterReference }): ReactNode {
+  const { t } = useTranslation('audio');
+  const { setSheetOpen } = usePlayer();
+  const status = usePlayerState((state) => state.status);
+  const rate = usePlayerState((state) => state.rate);
+  const modeLabel = useModeLabel();
+  const title = useReferenceFormatter().formatChapter(chapter);
+
+  const hasFailed = status === 'offline' || status === 'failed';
+  const statusText =
+    hasFailed || status === 'buffering'
+      ? t(`status.${status}`)
+      : `${modeLabel} · ${formatRate(rate)}`;
+
+  return (
+    <Touchable
+      aria-label={t('openPlayer', { chapter: title, status: statusText })}
+      style={styles.summary}
+      onPress={() => setSheetOpen(true)}
+    >
+      <ChapterArtwork book={chapter.book} style={styles.artwork} />
+      <View style={styles.text}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </Text>
+        <Text
+          variant="secondary"
+          color={hasFailed ? 'error' : 'textSecondary'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {statusText}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+function ProgressLine(): ReactNode {
+  const { colors } = useTheme();
+  const percent = usePlayerState((state) => Math.round(getPlayedFraction(state) * 100));
+  return (
+    <View style={[styles.progress, { width: `${percent}%`, backgroundColor: colors.primary }]} />
+  );
+}
+
+/** Takes its own space at the bottom of a screen, so that it covers no content. */
+export function MiniPlayer(): ReactNode {
+  const { t } = useTranslation('audio');
+  const { close } = usePlayer();
+  const chapter = usePlayerState((state) => state.chapter);
+  if (!chapter) return null;
+
+  return (
+    <View style={styles.column}>
+      <Card style={styles.bar}>
+        <ChapterSummary chapter={chapter} />
+        <PlayButton variant="compact" />
+        <IconButton icon="x" size={20} label={t('closePlayer')} onPress={close} />
+        <ProgressLine />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 0,
+    paddingRight: spacing.xs,
+    overflow: 'hidden',
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+    paddingRight: 0,
+  },
+  artwork: { width: 42, height: 42, borderRadius: 10 },
+  text: { flex: 1 },
+  title: { fontSize: 15, lineHeight: 21 },
+  progress: { position: 'absolute', left: 0, bottom: 0, height: 2 },
+});
