@@ -133,6 +133,7 @@ export class PlayerController {
   private handleProgress({ status, positionSeconds, durationSeconds }: AudioProgress): void {
     const wasActive = isPlaybackActive(this.state);
     if (status === 'playing') this.lastPlayedAt = Date.now();
+    if (status === 'paused') this.lastPlayedAt = null;
     this.store.setState({ status, positionSeconds, durationSeconds });
 
     if (hasSleepTimerExpired(this.state, Date.now())) {
