@@ -13,7 +13,7 @@ const statusesByPriority = ['failed', 'saving', 'saved'] as const;
 
 /** The combined save status of an editor's fields, with Retry after a failure. */
 export function SaveStatus({ autosaves }: { autosaves: readonly Autosave[] }): ReactNode {
-  const { t } = useTranslation(['common', 'today']);
+  const { t } = useTranslation();
   const status = statusesByPriority.find((candidate) =>
     autosaves.some((autosave) => autosave.status === candidate)
   );
@@ -27,7 +27,7 @@ export function SaveStatus({ autosaves }: { autosaves: readonly Autosave[] }): R
       <View style={styles.status}>
         <Icon name="alert-circle" size={15} color="error" />
         <Text role="alert" variant="secondary" color="error" style={styles.label}>
-          {t('today:autosave.failed')}
+          {t('autosave.failed')}
         </Text>
         <Touchable onPress={saveDrafts} style={styles.retry}>
           <Text variant="label" color="primary">
@@ -43,7 +43,7 @@ export function SaveStatus({ autosaves }: { autosaves: readonly Autosave[] }): R
       {status === 'saved' && <Icon name="check" size={15} color="textSecondary" />}
       {status && (
         <Text variant="secondary" color="textSecondary" style={styles.label}>
-          {t(`today:autosave.${status}`)}
+          {t(`autosave.${status}`)}
         </Text>
       )}
     </View>

@@ -49,7 +49,7 @@ async function saveOrShowFailure(store: DraftStore, key: string): Promise<void> 
   if (await store.saveDraft(key)) return;
   showToast({
     tone: 'error',
-    message: i18n.t('today:autosave.failedAfterLeaving'),
+    message: i18n.t('autosave.failedAfterLeaving'),
     action: { label: i18n.t('actions.retry'), onPress: () => void saveOrShowFailure(store, key) },
   });
 }

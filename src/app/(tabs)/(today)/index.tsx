@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { TodayScreen as default } from '@/features/today/today-screen';

@@ -1,0 +1,1 @@
+export { MeditationScreen as default } from '@/features/today/meditation-screen';

@@ -1,0 +1,82 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/button';
+import { ChipGroup } from '@/components/chip-group';
+import { IconBadge } from '@/components/icon-badge';
+import { LightStatusBar } from '@/components/light-status-bar';
+import { ScreenColumn, ScreenFooter } from '@/components/screen';
+import { Text } from '@/components/text';
+import { artworkGradients } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
+import { useLocale } from '@/contexts/locale-context';
+import { useSettings, useUpdateSettings } from '@/data/settings/settings-hooks';
+import { languages } from '@/i18n/languages';
+
+import { OnboardingHero } from './onboarding-hero';
+
+const features = [
+  { id: 'bible', icon: 'book-open', tone: 'primary' },
+  { id: 'devotional', icon: 'sunrise', tone: 'accent' },
+  { id: 'privacy', icon: 'lock', tone: 'success' },
+] as const;
+
+export function OnboardingScreen(): ReactNode {
+  const { t } = useTranslation('onboarding');
+  const insets = useSafeAreaInsets();
+  const locale = useLocale();
+  const { hasCompletedOnboarding } = useSettings();
+  const { mutate: updateSettings } = useUpdateSettings();
+
+  if (hasCompletedOnboarding) return <Redirect href="/" />;
+
+  return (
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+      <LightStatusBar />
+      <View style={[styles.statusBar, { height: insets.top }]} />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <OnboardingHero />
+        <ScreenColumn style={[styles.column, styles.features]}>
+          {features.map(({ id, icon, tone }) => (
+            <View key={id} accessible style={styles.feature}>
+              <IconBadge icon={icon} tone={tone} />
+              <View style={styles.featureText}>
+                <Text variant="strong">{t(`features.${id}.title`)}</Text>
+                <Text variant="secondary" color="textSecondary">
+                  {t(`features.${id}.description`)}
+                </Text>
+              </View>
+            </View>
+          ))}
+        </ScreenColumn>
+      </ScrollView>
+      <ScreenFooter style={styles.column}>
+        <ChipGroup
+          values={languages}
+          selectedValue={locale.language}
+          getLabel={(language) => t('languageName', { lng: language })}
+          onSelect={(language) => updateSettings({ language })}
+          style={styles.languages}
+        />
+        <Button
+          label={t('start')}
+          onPress={() => updateSettings({ hasCompletedOnboarding: true })}
+        />
+      </ScreenFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  statusBar: { backgroundColor: artworkGradients.dawn[0] },
+  content: { flexGrow: 1 },
+  column: { maxWidth: 440 },
+  features: { gap: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
+  feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  featureText: { flex: 1 },
+  languages: { justifyContent: 'center' },
+});

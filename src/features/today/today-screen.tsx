@@ -1,0 +1,37 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useSettings } from '@/data/settings/settings-hooks';
+import { DuePlans } from '@/features/plans/due-plans';
+import { SuggestionCard } from '@/features/suggestions/suggestion-card';
+
+import { DevotionalLayout } from './devotional-layout';
+import { DevotionalLoader } from './devotional-loader';
+import { openDevotional } from './devotional-navigation';
+import { DevotionalSections } from './devotional-sections';
+import { EarlierEntries } from './earlier-entries';
+import { JournalEditor } from './journal-editor';
+import { useDisplayedDate } from './use-displayed-date';
+import { WeekStrip } from './week-strip';
+
+export function TodayScreen(): ReactNode {
+  const { hasCompletedOnboarding } = useSettings();
+  const { date, pinDate, unpinDate } = useDisplayedDate();
+
+  if (!hasCompletedOnboarding) return <Redirect href="/onboarding" />;
+
+  return (
+    <DevotionalLoader date={date}>
+      {(devotional) => (
+        <DevotionalLayout devotional={devotional}>
+          <WeekStrip selectedDate={date} onSelectDate={openDevotional} />
+          <DuePlans />
+          <SuggestionCard />
+          <DevotionalSections devotional={devotional} />
+          <JournalEditor date={date} onFocus={pinDate} onBlur={unpinDate} />
+          <EarlierEntries date={date} />
+        </DevotionalLayout>
+      )}
+    </DevotionalLoader>
+  );
+}
