@@ -19,5 +19,14 @@ export function openPlan(planId: string): void {
 }
 
 export function openPlanDay(day: PlanDayKey): void {
-  router.navigate(getPlanDayHref(day));
+  router.push(getPlanDayHref(day));
+}
+
+/** Pushes the reader with the bar that marks the passage read. */
+export function openPlanPassage(params: {
+  planId: string;
+  dayIndex: number;
+  passageIndex: number;
+}): void {
+  router.push({ pathname: '/passage', params });
 }

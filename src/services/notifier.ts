@@ -24,6 +24,14 @@ export interface Notifier {
 
 const channelId = 'reminders';
 
+/** Creates or renames the Android channel. It has no effect on iOS. */
+async function createChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: i18n.t('reminders:channelName'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
 async function scheduleNotification(
   identifier: string,
   { title, body, path }: NotificationContent,
@@ -47,14 +55,15 @@ export function createDeviceNotifier(): Notifier {
   });
 
   return {
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    async getPermission() {
+      // Before Android 13 permission is granted without a request, and the channel is still needed.
+      await createChannel();
+      return (await Notifications.getPermissionsAsync()).status;
+    },
 
     async requestPermission() {
       // Android 13 shows the permission prompt only after a channel exists.
-      await Notifications.setNotificationChannelAsync(channelId, {
-        name: i18n.t('reminders:channelName'),
-        importance: Notifications.AndroidImportance.DEFAULT,
-      });
+      await createChannel();
       return (await Notifications.requestPermissionsAsync()).status;
     },
 

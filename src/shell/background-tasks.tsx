@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { useDownloadLifecycle } from '@/data/downloads/download-lifecycle';
 import { useReminderSynchronization, useReminderTaps } from '@/data/reminders/reminder-hooks';
 import { useUpdateSettings } from '@/data/settings/settings-hooks';
 import { getCurrentTimestamp } from '@/lib/dates/timestamp';
@@ -11,6 +12,7 @@ function RunningTasks(): ReactNode {
   useEffect(() => updateSettings({ lastOpenedAt: getCurrentTimestamp() }), [updateSettings]);
   useReminderSynchronization();
   useReminderTaps();
+  useDownloadLifecycle();
 
   return null;
 }

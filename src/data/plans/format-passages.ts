@@ -7,15 +7,17 @@ import { getVerseId } from '@/lib/scripture/verse-id';
 import { getVerseCount } from '@/lib/scripture/versification';
 
 import type { PlanSegment } from './plan';
+import { createRangeSegment } from './plan-passages';
 
 /** Joins consecutive passages of the same book. */
 function joinPassages(passages: readonly VerseRange[]): PlanSegment[] {
   const segments: PlanSegment[] = [];
-  for (const { book, chapter, verseStart, verseEnd } of passages) {
-    const fromRef = { book, chapter, verse: verseStart };
-    const toRef = { book, chapter, verse: verseEnd };
+  for (const { fromRef, toRef } of passages.map(createRangeSegment)) {
     const previous = segments.at(-1);
-    if (previous?.toRef.book === book && getVerseId(previous.toRef) + 1 === getVerseId(fromRef)) {
+    if (
+      previous?.toRef.book === fromRef.book &&
+      getVerseId(previous.toRef) + 1 === getVerseId(fromRef)
+    ) {
       previous.toRef = toRef;
     } else {
       segments.push({ fromRef, toRef });

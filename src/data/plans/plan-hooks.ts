@@ -37,7 +37,9 @@ export function usePlanDay({ planId, dayIndex }: PlanPosition): UseQueryResult<P
 }
 
 export function useSavePlan(): PlanMutation<Plan> {
-  return useRecordsMutation(planTables, savePlan);
+  return useRecordsMutation(planTables, (transaction, plan) =>
+    savePlan(transaction, { ...plan, updatedAt: getCurrentTimestamp() })
+  );
 }
 
 export function useReschedulePlan(planId: string): PlanMutation<CalendarDate> {
@@ -52,9 +54,9 @@ export function useSetReadFlag(): PlanMutation<{ position: PlanPosition; isRead:
   );
 }
 
-export function useSetPlanStatus(): PlanMutation<Pick<Plan, 'id' | 'status'>> {
-  return useRecordsMutation(planTables, (transaction, { id, status }) =>
-    setPlanStatus(transaction, id, status, getCurrentTimestamp())
+export function useSetPlanStatus(planId: string): PlanMutation<Plan['status']> {
+  return useRecordsMutation(planTables, (transaction, status) =>
+    setPlanStatus(transaction, planId, status, getCurrentTimestamp())
   );
 }
 

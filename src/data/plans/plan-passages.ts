@@ -14,6 +14,18 @@ export function createBookSegment(firstBook: number, lastBook = firstBook): Plan
   };
 }
 
+export function createRangeSegment({
+  book,
+  chapter,
+  verseStart,
+  verseEnd,
+}: VerseRange): PlanSegment {
+  return {
+    fromRef: { book, chapter, verse: verseStart },
+    toRef: { book, chapter, verse: verseEnd },
+  };
+}
+
 function expandSegment(segment: PlanSegment): VerseRange[] {
   if (!isSegmentOrdered(segment)) {
     throw new RangeError(`fromRef must not follow toRef, received ${JSON.stringify(segment)}`);

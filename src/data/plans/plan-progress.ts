@@ -1,8 +1,7 @@
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { Timestamp } from '@/lib/dates/timestamp';
 
-import type { PlanDay, PlanWithDays } from './plan';
-import { countVerses, expandSegments } from './plan-passages';
+import type { PlanDay } from './plan';
 
 export const dayStatuses = ['done', 'partial', 'missed', 'due', 'future'] as const;
 
@@ -47,18 +46,4 @@ export function findNextPassageIndex(day: PlanDay, passageIndex: number): number
 export function applyReadFlags(day: PlanDay, readFlags: boolean[], now: Timestamp): PlanDay {
   const completedAt = readFlags.every(Boolean) ? (day.completedAt ?? now) : null;
   return { ...day, readFlags, completedAt };
-}
-
-/** Counts chapters, or verses if the plan divides any of its chapters. */
-export function measureReadAmount({ plan, days }: PlanWithDays): {
-  unit: 'chapters' | 'verses';
-  count: number;
-} {
-  const passageCount = days.flatMap((day) => day.passages).length;
-  const readPassages = days.flatMap((day) =>
-    day.passages.filter((_, index) => day.readFlags[index])
-  );
-  return passageCount === expandSegments(plan.segments).length
-    ? { unit: 'chapters', count: readPassages.length }
-    : { unit: 'verses', count: countVerses(readPassages) };
 }

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { PlansScreen as default } from '@/features/plans/plans-screen';

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { Text } from '@/components/text';
+import { spacing } from '@/constants/layout';
+import type { PlanWithDays } from '@/data/plans/plan';
+import { measureReadAmount } from '@/data/plans/plan-amounts';
+import { isDayDone } from '@/data/plans/plan-progress';
+import { getDateSpan } from '@/data/plans/plan-schedule';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { parseCalendarDate } from '@/lib/dates/calendar-date';
+import type { CalendarDate } from '@/lib/dates/calendar-date';
+
+interface PlanStatisticsProps extends PlanWithDays {
+  missedDayCount: number;
+  today: CalendarDate;
+}
+
+function StatisticTile({ value, label }: { value: string | number; label: string }): ReactNode {
+  return (
+    <Card accessible role="summary" aria-label={`${label} ${value}`} style={styles.tile}>
+      <Text
+        variant="title"
+        color="primary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      <Text
+        variant="secondary"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+export function PlanStatistics({
+  plan,
+  days,
+  missedDayCount,
+  today,
+}: PlanStatisticsProps): ReactNode {
+  const { t } = useTranslation('plans');
+  const formatDate = useDateFormatter();
+  const { unit, count } = measureReadAmount({ plan, days });
+  const doneDayCount = days.filter(isDayDone).length;
+  const { endDate } = getDateSpan(days);
+
+  const getEndDateLabel = (): string => {
+    if (doneDayCount === days.length) return t('statistics.lastDay');
+    const year = parseCalendarDate(endDate).getFullYear();
+    const isCurrentYear = year === parseCalendarDate(today).getFullYear();
+    return isCurrentYear ? t('statistics.endDate') : t('statistics.endDateInYear', { year });
+  };
+
+  return (
+    <View style={styles.row}>
+      <StatisticTile value={count} label={t(`statistics.${unit}`)} />
+      {missedDayCount > 0 ? (
+        <StatisticTile value={missedDayCount} label={t('statistics.missedDays')} />
+      ) : (
+        <StatisticTile value={doneDayCount} label={t('statistics.doneDays')} />
+      )}
+      <StatisticTile value={formatDate(endDate, 'numericMonthDay')} label={getEndDateLabel()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  tile: { flex: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  value: { fontSize: 24, lineHeight: 34, textAlign: 'center' },
+  label: { textAlign: 'center' },
+});
