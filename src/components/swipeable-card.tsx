@@ -55,6 +55,7 @@ export function SwipeableCard({ recordId, onDelete, ...props }: SwipeableCardPro
     <Swipeable
       ref={swipeableRef}
       overshootFriction={8}
+      containerStyle={styles.container}
       renderRightActions={() => <DeleteAction onPress={deleteRecord} />}
     >
       <Card
@@ -69,6 +70,7 @@ export function SwipeableCard({ recordId, onDelete, ...props }: SwipeableCardPro
 }
 
 const styles = StyleSheet.create({
+  container: { overflow: 'visible' },
   action: {
     minWidth: 76,
     alignItems: 'center',

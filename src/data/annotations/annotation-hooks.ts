@@ -1,19 +1,20 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/services-context';
 import { createRecordsKey, useRecordsMutation, useRecordsQuery } from '@/data/query/record-hooks';
+import { i18n } from '@/i18n/i18n';
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { getCurrentTimestamp } from '@/lib/dates/timestamp';
 import { expandToMergedVerses } from '@/lib/scripture/reference';
 import type { ChapterReference, VerseRange } from '@/lib/scripture/reference';
-import { showToast } from '@/lib/toast';
 
-import type { Favorite, HighlightColor } from './annotation';
+import type { HighlightColor } from './annotation';
 import { annotationTables, getChapterAnnotations } from './annotation-queries';
 import type { ChapterAnnotations } from './chapter-annotations';
 import { deleteFavorite, saveFavorite } from './favorite-queries';
 import { clearHighlights, saveHighlight } from './highlight-queries';
+import { useUndoableMutation } from './use-undoable-mutation';
+import type { UndoableMutation } from './use-undoable-mutation';
 
 interface HighlightChange {
   range: VerseRange;
@@ -43,39 +44,26 @@ export function useSetHighlight(): UseMutationResult<void, Error, HighlightChang
 }
 
 /** Removing a favourite discards its memory progress, so a toast offers Undo. */
-export function useToggleFavorite(): UseMutationResult<Favorite | null, Error, VerseRange> {
-  const { t } = useTranslation(['notes', 'common']);
+export function useToggleFavorite(): UndoableMutation<VerseRange> {
   const { createId } = useServices();
-  const { mutate: restoreFavorite } = useRecordsMutation(['favorites'], saveFavorite);
-
-  return useRecordsMutation(
-    ['favorites'],
-    async (transaction, selectedRange: VerseRange) => {
-      const range = expandToMergedVerses(selectedRange);
-      const deletedFavorite = await deleteFavorite(transaction, range);
-      if (deletedFavorite) return deletedFavorite;
-
-      await saveFavorite(transaction, {
-        id: createId(),
-        ...range,
-        createdAt: getCurrentTimestamp(),
-        memory: true,
-        memoryBox: 0,
-        nextReview: toCalendarDate(new Date()),
-      });
-      return null;
-    },
-    {
-      onSuccess(deletedFavorite) {
-        if (!deletedFavorite) return;
-        showToast({
-          message: t('deleted.favorite'),
-          action: {
-            label: t('common:actions.undo'),
-            onPress: () => restoreFavorite(deletedFavorite),
-          },
-        });
-      },
+  return useUndoableMutation(['favorites'], async (transaction, selectedRange: VerseRange) => {
+    const range = expandToMergedVerses(selectedRange);
+    const deletedFavorite = await deleteFavorite(transaction, range);
+    if (deletedFavorite) {
+      return {
+        message: i18n.t('notes:deleted.favorite'),
+        undoWrite: (undoTransaction) => saveFavorite(undoTransaction, deletedFavorite),
+      };
     }
-  );
+
+    await saveFavorite(transaction, {
+      id: createId(),
+      ...range,
+      createdAt: getCurrentTimestamp(),
+      memory: true,
+      memoryBox: 0,
+      nextReview: toCalendarDate(new Date()),
+    });
+    return null;
+  });
 }

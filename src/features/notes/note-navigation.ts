@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { FeedRecord } from '@/data/feed/feed-record';
+import { openPassage } from '@/lib/navigation';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 export function openNewNote({ book, chapter, verseStart, verseEnd }: VerseRange): void {
@@ -8,4 +10,16 @@ export function openNewNote({ book, chapter, verseStart, verseEnd }: VerseRange)
 
 export function openNote(id: string): void {
   router.push({ pathname: '/note/[id]', params: { id } });
+}
+
+export function openFeedRecord(record: FeedRecord): void {
+  switch (record.kind) {
+    case 'favorite':
+    case 'highlight':
+      return openPassage(record);
+    case 'note':
+      return openNote(record.id);
+    case 'journal':
+      return router.push({ pathname: '/devotional/[date]', params: { date: record.date } });
+  }
 }

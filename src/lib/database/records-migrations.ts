@@ -26,6 +26,8 @@ export const recordsMigrations: readonly string[] = [
     completedAt TEXT,
     updatedAt TEXT NOT NULL
   ) STRICT;
+  CREATE INDEX journal_by_day ON journal (day);
+  CREATE INDEX journal_by_time ON journal (updatedAt);
 
   CREATE TABLE highlights (
     id TEXT PRIMARY KEY,
@@ -37,6 +39,7 @@ export const recordsMigrations: readonly string[] = [
     updatedAt TEXT NOT NULL
   ) STRICT;
   CREATE INDEX highlights_by_range ON highlights (book, chapter, verseStart, verseEnd);
+  CREATE INDEX highlights_by_time ON highlights (updatedAt);
 
   CREATE TABLE favorites (
     id TEXT PRIMARY KEY,
@@ -50,6 +53,7 @@ export const recordsMigrations: readonly string[] = [
     nextReview TEXT NOT NULL
   ) STRICT;
   CREATE UNIQUE INDEX favorites_by_range ON favorites (book, chapter, verseStart, verseEnd);
+  CREATE INDEX favorites_by_time ON favorites (createdAt);
 
   CREATE TABLE notes (
     id TEXT PRIMARY KEY,
@@ -61,6 +65,7 @@ export const recordsMigrations: readonly string[] = [
     updatedAt TEXT NOT NULL
   ) STRICT;
   CREATE INDEX notes_by_range ON notes (book, chapter, verseStart, verseEnd);
+  CREATE INDEX notes_by_time ON notes (updatedAt);
 
   CREATE TABLE plans (
     id TEXT PRIMARY KEY,

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { NotesScreen as default } from '@/features/notes/notes-screen';
