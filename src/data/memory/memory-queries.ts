@@ -1,33 +1,70 @@
 import { parseFavoriteRow } from '@/data/annotations/annotation';
 import type { Favorite, FavoriteRow } from '@/data/annotations/annotation';
+import { joinVerseText } from '@/data/scripture/verse';
+import { getVersesByRange } from '@/data/scripture/verse-queries';
 import type { SqlExecutor } from '@/lib/database/database';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { createQuotation } from '@/lib/scripture/quotation';
+import type { Script } from '@/lib/scripture/script';
 
-import type { ReviewSchedule } from './memory-rules';
+export interface MemoryCard {
+  favorite: Favorite;
+  text: string;
+}
 
-/** Returns every favourite in canonical order, whether or not it is in the deck. */
-export async function getFavorites(database: SqlExecutor): Promise<Favorite[]> {
-  const rows = await database.getAll<FavoriteRow>(
-    'SELECT * FROM favorites ORDER BY book, chapter, verseStart, verseEnd'
-  );
-  return rows.map(parseFavoriteRow);
+export type ReviewState =
+  | { status: 'due'; card: MemoryCard; dueCount: number }
+  | { status: 'finished'; nextReview: CalendarDate }
+  | { status: 'emptyDeck' | 'noFavorites' };
+
+interface Databases {
+  recordsDatabase: SqlExecutor;
+  scriptureDatabase: SqlExecutor;
+}
+
+const canonicalOrder = 'book, chapter, verseStart, verseEnd';
+
+async function selectCards(
+  { recordsDatabase, scriptureDatabase }: Databases,
+  script: Script,
+  favoritesSql: string
+): Promise<MemoryCard[]> {
+  const rows = await recordsDatabase.getAll<FavoriteRow>(favoritesSql);
+  const versesByRange = await getVersesByRange(scriptureDatabase, rows, script);
+  return rows.map((row, index) => ({
+    favorite: parseFavoriteRow(row),
+    text: createQuotation(joinVerseText(versesByRange[index] ?? [])),
+  }));
+}
+
+/** Returns a card for every favourite, whether or not its `memory` flag is set. */
+export function getAllCards(databases: Databases, script: Script): Promise<MemoryCard[]> {
+  return selectCards(databases, script, `SELECT * FROM favorites ORDER BY ${canonicalOrder}`);
 }
 
 export async function countDueCards(database: SqlExecutor, today: CalendarDate): Promise<number> {
   const row = await database.getFirst<{ dueCount: number }>(
-    'SELECT count(*) AS dueCount FROM favorites WHERE memory = 1 AND nextReview <= ?',
+    'SELECT count(*) AS dueCount FROM favorites WHERE memory AND nextReview <= ?',
     [today]
   );
   return row?.dueCount ?? 0;
 }
 
-export function saveReviewSchedule(
-  database: SqlExecutor,
-  { id, memoryBox, nextReview }: ReviewSchedule & { id: string }
-): Promise<void> {
-  return database.run('UPDATE favorites SET memoryBox = ?, nextReview = ? WHERE id = ?', [
-    memoryBox,
-    nextReview,
-    id,
-  ]);
+/** The card that has been due the longest is reviewed first. */
+export async function getReviewState(
+  databases: Databases,
+  script: Script,
+  today: CalendarDate
+): Promise<ReviewState> {
+  const [card] = await selectCards(
+    databases,
+    script,
+    `SELECT * FROM favorites ORDER BY memory DESC, nextReview, ${canonicalOrder} LIMIT 1`
+  );
+  if (!card) return { status: 'noFavorites' };
+
+  const { memory, nextReview } = card.favorite;
+  if (!memory) return { status: 'emptyDeck' };
+  if (nextReview > today) return { status: 'finished', nextReview };
+  return { status: 'due', card, dueCount: await countDueCards(databases.recordsDatabase, today) };
 }

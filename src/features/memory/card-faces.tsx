@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Artwork, landscapePresets } from '@/components/artwork/artwork';
+import { ReadingText } from '@/components/reading-text';
+import { Text } from '@/components/text';
+import { serifFonts } from '@/constants/fonts';
+import { radii, spacing } from '@/constants/layout';
+import { useLocale } from '@/contexts/locale-context';
+import { useTheme } from '@/contexts/theme-context';
+import { breakClauses, createHint } from '@/data/memory/card-text';
+import type { MemoryCard } from '@/data/memory/memory-queries';
+import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
+import { scriptLanguages } from '@/i18n/languages';
+import { getVerseId } from '@/lib/scripture/verse-id';
+
+import { MemoryLevel } from './memory-level';
+
+interface CardFaceProps {
+  card: MemoryCard;
+  onPress: () => void;
+}
+
+function FaceContent({
+  onPress,
+  children,
+}: {
+  onPress: () => void;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
+      <Pressable role="button" style={styles.content} onPress={onPress}>
+        {children}
+      </Pressable>
+    </ScrollView>
+  );
+}
+
+export function CardFront({
+  card: { favorite, text },
+  isHintShown,
+  onPress,
+}: CardFaceProps & { isHintShown: boolean }): ReactNode {
+  const { script } = useLocale();
+  const { formatRange } = useReferenceFormatter();
+  // A verse has the same scene at every review, as a cue for recall.
+  const presetIndex =
+    getVerseId({ ...favorite, verse: favorite.verseStart }) % landscapePresets.length;
+
+  return (
+    <Artwork preset={landscapePresets[presetIndex] ?? 'dawn'} style={styles.face}>
+      <View style={styles.sky}>
+        <FaceContent onPress={onPress}>
+          <Text
+            variant={isHintShown ? 'heading' : 'title'}
+            style={[styles.text, { fontFamily: serifFonts[scriptLanguages[script]].bold }]}
+          >
+            {formatRange(favorite)}
+          </Text>
+          {isHintShown ? (
+            <ReadingText style={[styles.text, styles.hint]}>
+              {breakClauses(createHint(text))}
+            </ReadingText>
+          ) : (
+            <MemoryLevel box={favorite.memoryBox} />
+          )}
+        </FaceContent>
+      </View>
+      <Pressable aria-hidden focusable={false} style={styles.landscape} onPress={onPress} />
+    </Artwork>
+  );
+}
+
+export function CardBack({ card: { favorite, text }, onPress }: CardFaceProps): ReactNode {
+  const { colors } = useTheme();
+  const { formatRange } = useReferenceFormatter();
+  const faceColors = { backgroundColor: colors.surface, borderColor: colors.border };
+
+  return (
+    <View style={[styles.face, styles.back, faceColors]}>
+      <View style={[styles.frame, { borderColor: colors.accentContainer }]}>
+        <FaceContent onPress={onPress}>
+          <ReadingText scale={1.1} style={styles.text}>
+            {breakClauses(text)}
+          </ReadingText>
+          <Text variant="label" color="accent" style={styles.text}>
+            {formatRange(favorite)}
+          </Text>
+        </FaceContent>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { flex: 1, borderRadius: radii.sheet },
+  // Below this height the gradient is too light for white text.
+  sky: { height: '70%' },
+  landscape: { flex: 1 },
+  back: { padding: spacing.sm, borderWidth: 1 },
+  frame: { flex: 1, borderWidth: 2, borderRadius: radii.card, overflow: 'hidden' },
+  scrollContent: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.screen,
+  },
+  text: { textAlign: 'center' },
+  hint: { letterSpacing: 2 },
+});
