@@ -8,6 +8,8 @@ export const conditionsSchema = z.object({
   notifications: z.enum(['granted', 'denied']).default('granted'),
   /** Which statements on records.db fail. */
   storage: z.enum(['working', 'failingWrites', 'failingReads']).default('working'),
+  /** The free space that the browser preview reports. */
+  freeSpace: z.enum(['ample', 'low']).default('ample'),
   /** The sample records that start-up loads into an empty database. */
   sampleRecords: z.enum(['none', 'typical', 'tenYears']).default('none'),
 });

@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 
 import { BrowserDateTimePicker } from './browser/date-time-picker';
 import { browserFileStorage } from './browser/file-storage';
+import { handlePlayRejections } from './browser/media-playback';
 import { browserNotifier } from './browser/notifier';
 import { browserSharing } from './browser/sharing';
 import { browserSystem } from './browser/system';
@@ -14,15 +15,18 @@ import manifest from './generated/manifest.json';
 import assetId from './generated/scripture.db';
 import { openDevRecordsDatabase } from './records-database';
 import { createStandInAudioApi } from './stand-ins/audio-api';
+import { addLoadLatency } from './stand-ins/audio-player';
 import { standInEnglishTextApi } from './stand-ins/english-text-api';
 import { standInNetwork } from './stand-ins/network';
 import { standInStudyApi } from './stand-ins/study-api';
 
 /** On a phone only the providers are replaced. The browser also needs the device APIs replaced. */
 export function createDevServices(): Services {
+  const deviceServices = createDeviceServices({ assetId, contentHash: manifest.contentHash });
   const phoneServices: Services = {
-    ...createDeviceServices({ assetId, contentHash: manifest.contentHash }),
+    ...deviceServices,
     openRecordsDatabase: openDevRecordsDatabase,
+    audioPlayer: addLoadLatency(deviceServices.audioPlayer),
     network: standInNetwork,
     audioApi: createStandInAudioApi(deviceFileStorage),
     englishTextApi: standInEnglishTextApi,
@@ -35,6 +39,7 @@ export function createDevServices(): Services {
   }
 
   installBrowserControls();
+  handlePlayRejections();
   return {
     ...phoneServices,
     DateTimePicker: BrowserDateTimePicker,

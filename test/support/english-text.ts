@@ -23,3 +23,9 @@ export async function installSampleEnglish(database: SqlExecutor, verses = readE
   await insertEnglishVerses(database, verses);
   await markEnglishInstalled(database);
 }
+
+/** Includes the rows of an incomplete installation. */
+export async function countEnglishRows(database: SqlExecutor) {
+  const rows = await database.getAll(`SELECT id FROM verses WHERE translation = 'web'`);
+  return rows.length;
+}

@@ -51,3 +51,7 @@ export async function startLoopbackServer(handleRequest: RequestListener, timeou
   const httpClient = createHttpClient({ userAgent: 'Lamplight/1.0.0', fileStorage, timeoutMs });
   return { origin: `http://127.0.0.1:${server.address().port}`, requests, httpClient, fileStorage };
 }
+
+export function createTransferOptions(signal = new AbortController().signal) {
+  return { signal, onProgress: jest.fn() };
+}
