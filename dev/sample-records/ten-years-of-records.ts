@@ -16,7 +16,7 @@ function createList<Item>(length: number, createItem: (index: number) => Item): 
 }
 
 /** Returns `count` distinct verses, spread evenly over the Bible. */
-function selectVerses(count: number): VerseRange[] {
+export function selectVerses(count: number): VerseRange[] {
   const references = books.flatMap(({ number: book }) =>
     createList(getChapterCount(book), (index) => index + 1).flatMap((chapter) =>
       createList(getVerseCount(book, chapter), (index) => ({ book, chapter, verse: index + 1 }))

@@ -15,9 +15,14 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-export function BackButton(): ReactNode {
+interface BackButtonProps {
+  /** Replaces the default navigation. */
+  onBack?: () => void;
+}
+
+export function BackButton({ onBack = goBack }: BackButtonProps): ReactNode {
   const { t } = useTranslation();
-  return <IconButton icon="chevron-left" size={24} label={t('actions.back')} onPress={goBack} />;
+  return <IconButton icon="chevron-left" size={24} label={t('actions.back')} onPress={onBack} />;
 }
 
 export function TabHeader({ title, children }: HeaderProps): ReactNode {
@@ -31,11 +36,11 @@ export function TabHeader({ title, children }: HeaderProps): ReactNode {
   );
 }
 
-export function StackHeader({ title, children }: HeaderProps): ReactNode {
+export function StackHeader({ title, onBack, children }: HeaderProps & BackButtonProps): ReactNode {
   return (
     <ScreenColumn style={[styles.header, styles.stackHeader]}>
       <View style={styles.side}>
-        <BackButton />
+        <BackButton onBack={onBack} />
       </View>
       <Text role="heading" variant="strong" numberOfLines={1} style={styles.stackTitle}>
         {title}

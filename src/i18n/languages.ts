@@ -4,6 +4,12 @@ export const languages = ['zh-Hans', 'zh-Hant', 'en'] as const;
 
 export type Language = (typeof languages)[number];
 
+export const languageNames: Record<Language, string> = {
+  'zh-Hans': '简体中文',
+  'zh-Hant': '繁體中文',
+  en: 'English',
+};
+
 export const scriptLanguages: Record<Script, Language> = {
   simplified: 'zh-Hans',
   traditional: 'zh-Hant',

@@ -1,0 +1,9 @@
+import type { ChapterReference, VerseRange } from '@/lib/scripture/reference';
+
+export function getChapterKey({ book, chapter }: ChapterReference): string {
+  return `${book}:${chapter}`;
+}
+
+export function getRangeKey(range: VerseRange): string {
+  return `${getChapterKey(range)}:${range.verseStart}-${range.verseEnd}`;
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Artwork } from '@/components/artwork/artwork';
+import { Text } from '@/components/text';
+import { radii, spacing } from '@/constants/layout';
+import { useSettings } from '@/data/settings/settings-hooks';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { toCalendarDate } from '@/lib/dates/calendar-date';
+
+export function BackupStatus(): ReactNode {
+  const { t } = useTranslation('backup');
+  const { lastExportedAt } = useSettings();
+  const formatDate = useDateFormatter();
+
+  return (
+    <Artwork preset="sea" style={styles.card}>
+      <Text role="heading" variant="heading" color="accent">
+        {lastExportedAt === null
+          ? t('status.never')
+          : t('status.last', {
+              date: formatDate(toCalendarDate(new Date(lastExportedAt)), 'full'),
+            })}
+      </Text>
+      <Text variant="control">{t('status.onlyCopy')}</Text>
+    </Artwork>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, padding: spacing.lg, paddingBottom: 56, borderRadius: radii.card },
+});

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+
+import { getAllRecords } from '@/data/backup/backup-queries';
+import { applyImport, previewImport } from '@/data/backup/import-backup';
+import { getConflictKey } from '@/data/backup/merge/conflict';
+import { parseBackup } from '@/data/backup/parse-backup';
+import { saveStoredValues } from '@/data/settings/stored-values';
+import { upsertRecords } from '@/lib/database/records-database';
+
+import versionOneBackup from '../cases/backup-v1.json';
+import { openRecordsDatabase } from './records-database';
+
+export const sampleRecords = parseBackup(JSON.stringify(versionOneBackup)).records;
+
+export const emptyRecords = {
+  journal: [],
+  highlights: [],
+  favorites: [],
+  notes: [],
+  plans: [],
+  planDays: [],
+  prayers: [],
+  history: [],
+  settings: {},
+};
+
+export function createBackupText(records = sampleRecords, header = {}) {
+  return JSON.stringify({
+    ...versionOneBackup,
+    ...header,
+    records: { ...emptyRecords, ...records },
+  });
+}
+
+export function createPickedFile(text) {
+  return { name: 'backup.json', byteCount: Buffer.byteLength(text), readText: async () => text };
+}
+
+export async function insertRecords(database, { settings = {}, ...lists }) {
+  for (const [table, records] of Object.entries(lists))
+    await upsertRecords(database, table, records);
+  await saveStoredValues(database, settings);
+}
+
+export async function createDatabaseWithRecords(records = {}) {
+  const database = await openRecordsDatabase();
+  await insertRecords(database, records);
+  return database;
+}
+
+/** Imports `records`, choosing `resolution` for every conflict, or the default if it is omitted. */
+export async function importRecords(database, records, resolution) {
+  const backup = { ...emptyRecords, ...records };
+  const preview = await previewImport(database, backup, randomUUID);
+  const conflicts = Object.values(preview).flatMap((report) => report.conflicts);
+  const resolutions = new Map(conflicts.map((conflict) => [getConflictKey(conflict), resolution]));
+  await applyImport(database, backup, { resolutions, createId: randomUUID });
+  return { preview, conflicts, records: await getAllRecords(database) };
+}
+
+export async function mergeBackup(localRecords, backupRecords, resolution) {
+  return importRecords(await createDatabaseWithRecords(localRecords), backupRecords, resolution);
+}
