@@ -29,5 +29,5 @@ export function PassageText({ verses, scale }: PassageTextProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  passage: { gap: spacing.sm, marginLeft: -spacing.sm },
+  passage: { gap: spacing.sm, marginLeft: -spacing.md },
 });

@@ -6,6 +6,8 @@ import { spacing } from '@/constants/layout';
 import type { Verse } from '@/data/scripture/verse';
 import { formatVerseNumbers } from '@/lib/scripture/format-reference';
 
+import { useVerseNumberMetrics } from './use-verse-number-metrics';
+
 interface VerseLineProps {
   verse: Pick<Verse, 'verse' | 'verseEnd'>;
   children: ReactNode;
@@ -13,9 +15,10 @@ interface VerseLineProps {
 
 /** A verse's text with its number in the margin. */
 export function VerseLine({ verse, children }: VerseLineProps): ReactNode {
+  const numberMetrics = useVerseNumberMetrics();
   return (
     <View style={styles.line}>
-      <Text variant="caption" color="accent" style={styles.number}>
+      <Text color="accent" style={[styles.number, numberMetrics]}>
         {formatVerseNumbers(verse.verse, verse.verseEnd)}
       </Text>
       <View style={styles.text}>{children}</View>
@@ -25,6 +28,6 @@ export function VerseLine({ verse, children }: VerseLineProps): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  number: { minWidth: 20, fontWeight: '700', textAlign: 'right' },
+  number: { fontWeight: '700', textAlign: 'right' },
   text: { flex: 1 },
 });

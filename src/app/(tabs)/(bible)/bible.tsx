@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/screen';
+export { BibleScreen as default } from '@/features/reader/bible-screen';

@@ -1,0 +1,75 @@
+import { installEnglish } from '../english-text';
+import { openApp, setConditions } from '../fixtures';
+import { dragFontSize, getVerseRow } from '../reader';
+import { test } from './fixtures';
+
+const psalm23 = '/bible?book=19&chapter=23';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+test('reader @main', async ({ page, t, captureScreen }) => {
+  await openApp(page, psalm23, { sampleRecords: 'typical' });
+  await captureScreen('reader-chapter');
+  await getVerseRow(page, 2).click();
+  await getVerseRow(page, 3).click();
+  await captureScreen('reader-selection');
+  await page.keyboard.press('Escape');
+  await pressButton(page, t('reader:settings.title'));
+  await captureScreen('reader-settings');
+});
+
+test('compare @main', async ({ page, t, captureScreen }) => {
+  await installEnglish(page);
+  await openApp(page, psalm23);
+  await getVerseRow(page, 1).click();
+  await page.getByRole('radio', { name: t('notes:colors.yellow') }).click();
+  for (const mode of ['verse', 'english', 'chapter']) {
+    await pressButton(page, t('reader:compare.title'));
+    await page
+      .getByRole('radio', { name: new RegExp(`^${t(`reader:compare.modes.${mode}`)}`) })
+      .click();
+    await captureScreen(`reader-compare-${mode}`);
+  }
+  await pressButton(page, t('reader:compare.title'));
+  await captureScreen('reader-compare-sheet');
+});
+
+test('jumps and history', async ({ page, captureScreen }) => {
+  await openApp(page, '/bible?book=45&chapter=8&verse=28', { sampleRecords: 'typical' });
+  await pressButton(page, /^目录/);
+  await captureScreen('reader-contents');
+  await page.getByLabel('经文出处').fill('约3:16');
+  await page.keyboard.press('Enter');
+  await captureScreen('reader-jump');
+  await pressButton(page, /^目录/);
+  await pressButton(page, '阅读历史');
+  await captureScreen('reader-history');
+  await pressButton(page, /^罗马书 8/);
+  await captureScreen('reader-passage');
+  await pressButton(page, '返回');
+  await pressButton(page, '清除');
+  await captureScreen('reader-history-clear');
+  await pressButton(page, '全部清除');
+  await captureScreen('reader-history-empty');
+});
+
+test('text features and failures', async ({ page, captureScreen }) => {
+  await openApp(page, '/bible?book=19&chapter=8&verse=7');
+  await getVerseRow(page, 5).click();
+  await pressButton(page, '收藏');
+  await captureScreen('reader-merged-verses');
+  await page.keyboard.press('Escape');
+  await pressButton(page, '中英对照');
+  await captureScreen('reader-compare-prompt');
+  await page.keyboard.press('Escape');
+  await pressButton(page, '阅读设置');
+  await dragFontSize(page, 'max');
+  await captureScreen('reader-largest-text');
+  await page.keyboard.press('Escape');
+  await setConditions(page, { storage: 'failingReads' });
+  await pressButton(page, '下一章：诗篇 9');
+  await pressButton(page, '下一章：诗篇 10');
+  await captureScreen('reader-error');
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/chip';
+import { ScreenColumn } from '@/components/screen';
+import { spacing } from '@/constants/layout';
+import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
+import { getNextChapter, getPreviousChapter } from '@/lib/scripture/reference';
+import type { ChapterReference } from '@/lib/scripture/reference';
+
+import { useChapterQueries } from './use-chapter-content';
+
+interface ChapterLinkProps {
+  direction: 'previous' | 'next';
+  reference: ChapterReference;
+  onOpenChapter: (reference: ChapterReference) => void;
+}
+
+interface ChapterFooterProps extends Omit<ChapterLinkProps, 'direction'> {
+  maxWidth: number;
+  /** The height of whatever floats over the bottom of the list. */
+  bottomInset: number;
+}
+
+function ChapterLink({ direction, reference, onOpenChapter }: ChapterLinkProps): ReactNode {
+  const { t } = useTranslation('reader');
+  const chapter = useReferenceFormatter().formatChapter(reference);
+  // Preloads the chapter, so that a tap or a swipe does not wait for the databases.
+  useChapterQueries(reference);
+
+  const chipProps = {
+    label: chapter,
+    'aria-label': t(`footer.${direction}`, { chapter }),
+    onPress: () => onOpenChapter(reference),
+  };
+  if (direction === 'previous') return <Chip {...chipProps} icon="chevron-left" />;
+  return <Chip {...chipProps} trailingIcon="chevron-right" style={styles.next} />;
+}
+
+export function ChapterFooter({
+  reference,
+  maxWidth,
+  bottomInset,
+  onOpenChapter,
+}: ChapterFooterProps): ReactNode {
+  const previous = getPreviousChapter(reference);
+  const next = getNextChapter(reference);
+  return (
+    <ScreenColumn style={[styles.footer, { maxWidth, marginBottom: bottomInset }]}>
+      {previous && (
+        <ChapterLink direction="previous" reference={previous} onOpenChapter={onOpenChapter} />
+      )}
+      {next && <ChapterLink direction="next" reference={next} onOpenChapter={onOpenChapter} />}
+    </ScreenColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
+  next: { marginLeft: 'auto' },
+});

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StackHeader } from '@/components/header';
+import { IconButton } from '@/components/icon-button';
+import { ReferencePicker } from '@/components/picker/reference-picker';
+import { Screen } from '@/components/screen';
+import { useReadingState } from '@/data/reading/reading-store';
+
+import { openBibleTab } from './reader-navigation';
+import { createReaderLink } from './reader-target';
+
+export function ContentsScreen(): ReactNode {
+  const { t } = useTranslation('reader');
+  // Read once: a selection changes the position while this screen is still sliding away.
+  const [currentChapter] = useState(() => useReadingState.getState().lastPosition);
+
+  return (
+    <Screen>
+      <StackHeader title={t('contents.title')}>
+        <IconButton
+          icon="clock"
+          label={t('history.title')}
+          onPress={() => router.push('/history')}
+        />
+      </StackHeader>
+      <ReferencePicker
+        currentChapter={currentChapter}
+        onSelect={(range, unit) => openBibleTab(createReaderLink(range, unit))}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { joinEnglishText, selectRangeRows } from '@/data/english/alignment';
+import type { AlignedVerse } from '@/data/english/alignment';
+import type { DisplayMode } from '@/data/reading/display-mode';
+import { joinVerseText } from '@/data/scripture/verse';
+import { formatRange } from '@/lib/scripture/format-reference';
+import { createQuotation } from '@/lib/scripture/quotation';
+import type { VerseRange } from '@/lib/scripture/reference';
+import type { Script } from '@/lib/scripture/script';
+
+export interface Selection {
+  range: VerseRange;
+  /** The rows of the whole chapter. */
+  rows: readonly AlignedVerse[];
+  mode: DisplayMode;
+}
+
+/** Verses that the English text lacks are shared in Chinese in every mode. */
+export function getSharedTexts({ range, rows, mode }: Selection): 'cuv' | 'web' | 'both' {
+  if (mode === 'chinese' || joinEnglishText(selectRangeRows(rows, range)) === '') return 'cuv';
+  return mode === 'english' ? 'web' : 'both';
+}
+
+/** Returns each text that is shown, followed by its reference and translation. */
+export function formatSelectionText(selection: Selection, script: Script): string {
+  const { range } = selection;
+  const rows = selectRangeRows(selection.rows, range);
+  const chineseText = createQuotation(joinVerseText(rows.flatMap(({ chinese }) => chinese ?? [])));
+  const englishText = createQuotation(joinEnglishText(rows));
+
+  const cuv = `${chineseText}\n——${formatRange(range, script)}（和合本）`;
+  const web = `${englishText}\n— ${formatRange(range, 'english')} (WEB)`;
+  return { cuv, web, both: `${cuv}\n\n${web}` }[getSharedTexts(selection)];
+}
