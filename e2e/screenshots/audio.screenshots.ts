@@ -6,16 +6,16 @@ const psalm23Path = '/bible?book=19&chapter=23';
 test('player @main', async ({ page, t, captureScreen }) => {
   await openApp(page, psalm23Path);
   await page.getByRole('button', { name: t('reader:header.listen') }).click();
-  const miniPlayer = page.getByRole('button', { name: '1.0×' });
-  await miniPlayer.waitFor();
-  await captureScreen('audio-mini-player');
-
-  await miniPlayer.click();
+  await page.getByRole('button', { name: '1.0×' }).click();
+  await captureScreen('audio-player-start');
   await page.getByRole('button', { name: t('audio:seek.next', { seconds: 15 }) }).click();
   await page.getByRole('button', { name: t('audio:sleep.title') }).click();
   await captureScreen('audio-sleep-timer');
   await page.getByRole('radio', { name: t('audio:sleep.minutes', { minutes: 15 }) }).click();
   await captureScreen('audio-player');
+
+  await page.keyboard.press('Escape');
+  await captureScreen('audio-mini-player');
 });
 
 test('buffering, failure and offline', async ({ page, captureScreen }) => {
@@ -41,6 +41,7 @@ test('speed and download', async ({ page, captureScreen }) => {
   await page.getByRole('button', { name: '聆听本章' }).click();
   await captureScreen('audio-mini-player-passage');
   await page.getByRole('button', { name: '打开播放器' }).click();
+  await captureScreen('audio-player-gospel');
   await page.getByRole('button', { name: '播放方式' }).click();
   await page.getByRole('button', { name: '播放速度' }).click();
   await captureScreen('audio-speed');

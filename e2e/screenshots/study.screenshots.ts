@@ -1,11 +1,10 @@
 import { openApp, setConditions } from '../fixtures';
+import { getVerseRow } from '../reader';
 import { test } from './fixtures';
 
 async function openStudySheet(page, t, { book, chapter, verses }) {
   await openApp(page, `/bible?book=${book}&chapter=${chapter}&verse=${verses[0]}`);
-  for (const verse of verses) {
-    await page.getByRole('button', { name: new RegExp(`^${verse} `) }).click();
-  }
+  for (const verse of verses) await getVerseRow(page, verse).click();
   await page.getByRole('button', { name: t('reader:actions.study') }).click();
 }
 

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { maxContentWidth, spacing } from '@/constants/layout';
+import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/contexts/theme-context';
 import { formatRate } from '@/data/audio/format-playback';
 import { usePlayer, usePlayerState } from '@/data/audio/player-hooks';
 import { getPlayedFraction } from '@/data/audio/player-rules';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import type { ChapterReference } from '@/lib/scripture/reference';
 
@@ -45,6 +46,7 @@ function ChapterSummary({ chapter }: { chapter: ChapterReference }): ReactNode {
         </Text>
         <Text
           variant="secondary"
+          aria-live="polite"
           color={hasFailed ? 'error' : 'textSecondary'}
           maxFontSizeMultiplier={1.4}
         >
@@ -59,7 +61,9 @@ function ProgressLine(): ReactNode {
   const { colors } = useTheme();
   const percent = usePlayerState((state) => Math.round(getPlayedFraction(state) * 100));
   return (
-    <View style={[styles.progress, { width: `${percent}%`, backgroundColor: colors.primary }]} />
+    <View style={styles.progressTrack}>
+      <View style={[styles.progress, { width: `${percent}%`, backgroundColor: colors.primary }]} />
+    </View>
   );
 }
 
@@ -67,36 +71,24 @@ function ProgressLine(): ReactNode {
 export function MiniPlayer(): ReactNode {
   const { t } = useTranslation('audio');
   const { close } = usePlayer();
+  const isTablet = useIsTablet();
   const chapter = usePlayerState((state) => state.chapter);
   if (!chapter) return null;
 
   return (
-    <View style={styles.column}>
-      <Card style={styles.bar}>
-        <ChapterSummary chapter={chapter} />
-        <PlayButton variant="compact" />
-        <IconButton icon="x" size={20} label={t('closePlayer')} onPress={close} />
-        <ProgressLine />
-      </Card>
-    </View>
+    <Card style={[styles.bar, isTablet ? styles.dockedBar : styles.insetBar]}>
+      <ChapterSummary chapter={chapter} />
+      <PlayButton variant="compact" />
+      <IconButton icon="x" size={20} label={t('closePlayer')} onPress={close} />
+      <ProgressLine />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: maxContentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-  },
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: 0,
-    paddingRight: spacing.xs,
-    overflow: 'hidden',
-  },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: 0 },
+  insetBar: { marginHorizontal: 10, marginVertical: 6, paddingRight: spacing.xs },
+  dockedBar: { paddingHorizontal: spacing.sm, borderWidth: 0, borderTopWidth: 1, borderRadius: 0 },
   summary: {
     flex: 1,
     flexDirection: 'row',
@@ -108,5 +100,6 @@ const styles = StyleSheet.create({
   artwork: { width: 42, height: 42, borderRadius: 10 },
   text: { flex: 1 },
   title: { fontSize: 15, lineHeight: 21 },
-  progress: { position: 'absolute', left: 0, bottom: 0, height: 2 },
+  progressTrack: { position: 'absolute', left: radii.card, right: radii.card, bottom: 0 },
+  progress: { height: 2, borderRadius: radii.pill },
 });

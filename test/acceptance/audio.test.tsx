@@ -140,7 +140,7 @@ test('closing the bar stops playback', async () => {
   const services = await createTestServices();
   await listenToJohn3(services);
 
-  await pressControl('结束收听');
+  await pressControl('结束聆听');
 
   expect(services.audioPlayer.track).toBeNull();
   expect(screen.queryByLabelText(/^打开播放器/)).toBeNull();

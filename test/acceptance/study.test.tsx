@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressVerses } from '../support/reader';
 import { pressControl, renderApp, typeText } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
 async function openStudySheet(services, { book = 43, chapter = 3, verses = [16] } = {}) {
   await renderApp(services, `/bible?book=${book}&chapter=${chapter}&verse=${verses[0]}`);
-  for (const verse of verses) await pressControl(new RegExp(`^${verse} `));
+  await pressVerses(...verses);
   await pressControl('研读');
 }
 

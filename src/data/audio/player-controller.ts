@@ -110,7 +110,9 @@ export class PlayerController {
     if (!this.isLoaded) {
       // Play on the lock screen resumes whichever track the native player still holds.
       if (event.status === 'playing') this.play();
-    } else if (event.status === 'finished') this.handleChapterEnd();
+      return;
+    }
+    if (event.status === 'finished') this.handleChapterEnd();
     else if (event.status === 'failed') this.handleFailure();
     else this.handleProgress(event);
   };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { OptionSheet } from '@/components/option-sheet';
@@ -14,6 +14,9 @@ import { playbackRates } from '@/data/audio/player-state';
 import { SleepTimerChip } from './sleep-timer-chip';
 
 const rateOptions = playbackRates.map((value) => ({ value, title: formatRate(value) }));
+
+// In a narrower window, the three chips fit on one line only without this icon.
+const minWidthForRateIcon = 360;
 
 function ModeChip(): ReactNode {
   const { t } = useTranslation('audio');
@@ -34,6 +37,7 @@ function ModeChip(): ReactNode {
 
 function RateChip(): ReactNode {
   const { t } = useTranslation('audio');
+  const { width } = useWindowDimensions();
   const { setRate } = usePlayer();
   const rate = usePlayerState((state) => state.rate);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -41,7 +45,7 @@ function RateChip(): ReactNode {
   return (
     <>
       <Chip
-        icon="fast-forward"
+        icon={width >= minWidthForRateIcon ? 'fast-forward' : undefined}
         label={formatRate(rate)}
         aria-label={t('rate.label', { value: formatRate(rate) })}
         style={styles.chip}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,20 +15,25 @@ import { VerseCard } from './verse-card';
 
 interface CommentaryTabProps {
   reference: VerseReference;
+  isExpanded: boolean;
+  onExpand: () => void;
   onOpenEntry: (strongsNumber: StrongsNumber) => void;
 }
 
 /** A passage's commentary can run to many screens, so the verse's own section is shown first. */
-export function CommentaryTab({ reference, onOpenEntry }: CommentaryTabProps): ReactNode {
+export function CommentaryTab({
+  reference,
+  isExpanded,
+  onExpand,
+  onOpenEntry,
+}: CommentaryTabProps): ReactNode {
   const { t } = useTranslation('study');
   const query = useCommentary(reference);
-  const [isExpanded, setIsExpanded] = useState(false);
 
   return (
     <StudyResult
-      // The key scrolls the expanded commentary to its start.
-      key={String(isExpanded)}
       query={query}
+      scrollKey={`${isExpanded ? 'passage' : 'section'} ${reference.verse}`}
       emptyTitle={t('commentary.emptyTitle')}
       emptyMessage={t('commentary.emptyMessage')}
     >
@@ -46,11 +50,7 @@ export function CommentaryTab({ reference, onOpenEntry }: CommentaryTabProps): R
               onOpenEntry={onOpenEntry}
             />
             {shownParagraphs.length < paragraphs.length && (
-              <Button
-                variant="secondary"
-                label={t('commentary.showAll')}
-                onPress={() => setIsExpanded(true)}
-              />
+              <Button variant="secondary" label={t('commentary.showAll')} onPress={onExpand} />
             )}
           </>
         );

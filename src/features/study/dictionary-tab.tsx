@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,6 +45,7 @@ function Entry({
   return (
     <StudyResult
       query={query}
+      scrollKey={number}
       emptyTitle={t('dictionary.emptyTitle', { number })}
       emptyMessage={t('dictionary.emptyMessage')}
     >
@@ -85,10 +85,9 @@ export function DictionaryTab({ strongsNumber, onOpenEntry }: DictionaryTabProps
   const { t } = useTranslation('study');
   const number = strongsNumber ? formatStrongsNumber(strongsNumber) : '';
 
-  // The key resets the field's text and the scroll position for each entry.
   return (
-    <Fragment key={number}>
-      <StrongsField initialText={number} onSubmit={onOpenEntry} />
+    <>
+      <StrongsField key={number} initialText={number} onSubmit={onOpenEntry} />
       {strongsNumber ? (
         <Entry strongsNumber={strongsNumber} onOpenEntry={onOpenEntry} />
       ) : (
@@ -99,7 +98,7 @@ export function DictionaryTab({ strongsNumber, onOpenEntry }: DictionaryTabProps
           message={t('dictionary.promptMessage')}
         />
       )}
-    </Fragment>
+    </>
   );
 }
 

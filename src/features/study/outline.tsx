@@ -89,7 +89,7 @@ export function Outline({
 
 const styles = StyleSheet.create({
   paragraph: { flexDirection: 'row', gap: 6, paddingVertical: spacing.xs },
-  marker: { fontWeight: '700' },
+  marker: { minWidth: spacing.lg, fontWeight: '700', textAlign: 'center' },
   text: { flex: 1 },
   link: { textDecorationLine: 'underline' },
   tableRow: {

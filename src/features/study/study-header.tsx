@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
+import { serifFonts } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
+import { useLocale } from '@/contexts/locale-context';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
+import { scriptLanguages } from '@/i18n/languages';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 interface StudyHeaderProps {
@@ -17,6 +20,7 @@ interface StudyHeaderProps {
 
 export function StudyHeader({ range, verse, onChangeVerse, onClose }: StudyHeaderProps): ReactNode {
   const { t } = useTranslation(['study', 'common']);
+  const { script } = useLocale();
   const { formatVerse } = useReferenceFormatter();
 
   return (
@@ -26,7 +30,7 @@ export function StudyHeader({ range, verse, onChangeVerse, onClose }: StudyHeade
         variant="heading"
         aria-live="polite"
         maxFontSizeMultiplier={1.4}
-        style={styles.title}
+        style={[styles.title, { fontFamily: serifFonts[scriptLanguages[script]].bold }]}
       >
         {formatVerse({ ...range, verse })}
       </Text>

@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +9,11 @@ import { spacing } from '@/constants/layout';
 import { useTheme } from '@/contexts/theme-context';
 import { OfflineError } from '@/data/study/study-hooks';
 
+import { StudyScrollView } from './study-scroll-view';
+
 interface StudyResultProps<Data> {
   query: UseQueryResult<Data | null>;
+  scrollKey: string;
   emptyTitle: string;
   emptyMessage: string;
   children: (data: Data) => ReactNode;
@@ -20,6 +22,7 @@ interface StudyResultProps<Data> {
 /** Fills a study tab with its loading, failed, empty or scrolling content. */
 export function StudyResult<Data>({
   query,
+  scrollKey,
   emptyTitle,
   emptyMessage,
   children,
@@ -55,14 +58,9 @@ export function StudyResult<Data>({
     return <EmptyState icon="book" preset="desert" title={emptyTitle} message={emptyMessage} />;
   }
 
-  return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-      <View style={styles.content}>{children(query.data)}</View>
-    </BottomSheetScrollView>
-  );
+  return <StudyScrollView scrollKey={scrollKey}>{children(query.data)}</StudyScrollView>;
 }
 
 const styles = StyleSheet.create({
   loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
-  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
 });

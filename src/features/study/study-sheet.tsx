@@ -16,6 +16,7 @@ import type { StrongsNumber } from '@/lib/study/strongs-number';
 import { CommentaryTab } from './commentary-tab';
 import { DictionaryTab } from './dictionary-tab';
 import { StudyHeader } from './study-header';
+import { ScrollOffsetsContext } from './study-scroll-view';
 import { WordsTab } from './words-tab';
 
 interface StudySheetProps {
@@ -34,6 +35,8 @@ function RangeStudySheet({ range, onClose }: StudySheetProps & { range: VerseRan
   const [verse, setVerse] = useState(range.verseStart);
   const [tab, setTab] = useState<(typeof tabs)[number]>('words');
   const [strongsNumber, setStrongsNumber] = useState<StrongsNumber | null>(null);
+  const [expandedVerse, setExpandedVerse] = useState<number | null>(null);
+  const [scrollOffsets] = useState(() => new Map<string, number>());
 
   const openEntry = (entryNumber: StrongsNumber): void => {
     setStrongsNumber(entryNumber);
@@ -42,13 +45,20 @@ function RangeStudySheet({ range, onClose }: StudySheetProps & { range: VerseRan
 
   const reference = { book: range.book, chapter: range.chapter, verse };
   const tabContents = {
-    words: <WordsTab key={verse} reference={reference} onOpenEntry={openEntry} />,
+    words: <WordsTab reference={reference} onOpenEntry={openEntry} />,
     dictionary: <DictionaryTab strongsNumber={strongsNumber} onOpenEntry={openEntry} />,
-    commentary: <CommentaryTab key={verse} reference={reference} onOpenEntry={openEntry} />,
+    commentary: (
+      <CommentaryTab
+        reference={reference}
+        isExpanded={verse === expandedVerse}
+        onExpand={() => setExpandedVerse(verse)}
+        onOpenEntry={openEntry}
+      />
+    ),
   };
 
   return (
-    <Sheet isOpen={isFocused} isFullHeight onClose={onClose}>
+    <Sheet isOpen={isFocused} isFullHeight isContentDraggable={false} onClose={onClose}>
       <StudyHeader range={range} verse={verse} onChangeVerse={setVerse} onClose={onClose} />
       <ChipGroup
         values={tabs}
@@ -58,7 +68,9 @@ function RangeStudySheet({ range, onClose }: StudySheetProps & { range: VerseRan
         chipStyle={styles.tab}
         onSelect={setTab}
       />
-      <View style={styles.content}>{tabContents[tab]}</View>
+      <ScrollOffsetsContext value={scrollOffsets}>
+        <View style={styles.content}>{tabContents[tab]}</View>
+      </ScrollOffsetsContext>
       <View style={{ paddingBottom: insets.bottom }}>
         <Divider />
         <FhlCredit />

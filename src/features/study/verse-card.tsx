@@ -7,6 +7,7 @@ import { spacing } from '@/constants/layout';
 import { useTheme } from '@/contexts/theme-context';
 import { joinVerseText } from '@/data/scripture/verse';
 import { useRangeVerses } from '@/data/scripture/verse-hooks';
+import { createQuotation } from '@/lib/scripture/quotation';
 import { getMergedRange } from '@/lib/scripture/reference';
 import type { VerseReference } from '@/lib/scripture/reference';
 
@@ -22,7 +23,7 @@ export function VerseCard({ reference, children }: VerseCardProps): ReactNode {
 
   return (
     <Card style={[styles.card, { backgroundColor: colors.background }]}>
-      <ReadingText scale={0.9}>{joinVerseText(verses)}</ReadingText>
+      <ReadingText scale={0.9}>{createQuotation(joinVerseText(verses))}</ReadingText>
       {children}
     </Card>
   );

@@ -35,6 +35,7 @@ function GreekWords({ reference, onOpenEntry }: WordsTabProps): ReactNode {
   return (
     <StudyResult
       query={query}
+      scrollKey={`words ${reference.verse}`}
       emptyTitle={t('words.emptyTitle')}
       emptyMessage={t('words.emptyMessage')}
     >

@@ -6,7 +6,7 @@ import type { VerseRange } from '@/lib/scripture/reference';
 import { createStrongsNumber, formatStrongsNumber } from './strongs-number';
 import type { StrongsNumber } from './strongs-number';
 
-export type MarkupToken =
+type MarkupToken =
   | { kind: 'text'; text: string }
   | { kind: 'reference'; text: string; range: VerseRange }
   | { kind: 'strongs'; text: string; strongsNumber: StrongsNumber };
