@@ -29,7 +29,7 @@ test('book list states', async ({ page, captureScreen }) => {
   await pressButton(page, '选择书卷');
   await pressButton(page, '下载创世记');
   await pressButton(page, '下载出埃及记');
-  await page.getByText(/ [4-9] \/ 50/).waitFor();
+  await page.getByText(/ [4-9]\/50/).waitFor();
   await captureScreen('downloads-running');
   await pressButton(page, '全部取消');
   await pressButton(page, '删除音频：创世记');
@@ -53,6 +53,7 @@ test('chapter list states', async ({ page, captureScreen }) => {
   await setConditions(page, { network: 'online' });
   await pressButton(page, '下载整卷');
   await page.getByLabel('已下载第 4 章').waitFor();
+  await pressButton(page, '聆听本卷');
   await captureScreen('downloads-book-done');
   await pressButton(page, '删除音频：第 3 章');
   await captureScreen('downloads-book-undo');

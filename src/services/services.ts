@@ -19,7 +19,7 @@ export interface Services {
   openScriptureDatabase: () => Promise<Database>;
   loadFonts: () => Promise<void>;
   createId: () => string;
-  setKeepAwake: (isEnabled: boolean) => void;
+  setKeepAwake: (isEnabled: boolean, tag: string) => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   audioPlayer: AudioPlayer;
   fileStorage: FileStorage;

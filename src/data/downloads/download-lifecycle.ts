@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/services-context';
 import { useAppStateChange } from '@/hooks/use-app-state-change';
+import { useKeepAwake } from '@/hooks/use-keep-awake';
 
 import { failPendingDownloads } from './download-queue';
 import { recoverDownloads } from './download-recovery';
@@ -36,15 +36,9 @@ export function useDownloadRecovery(): UseQueryResult<null> {
 /** Recovers the queue at launch, keeps the screen awake while it runs, and stops it on suspension. */
 export function useDownloadLifecycle(): void {
   const context = useDownloadContext();
-  const { setKeepAwake } = context;
   const isRunning = useDownloadStore(({ controller }) => controller !== null);
   useDownloadRecovery();
-
-  useEffect(() => {
-    if (!isRunning) return undefined;
-    setKeepAwake(true);
-    return () => setKeepAwake(false);
-  }, [isRunning, setKeepAwake]);
+  useKeepAwake(isRunning);
 
   useAppStateChange((status) => {
     if (status === 'background') failPendingDownloads(context, 'interrupted');

@@ -14,6 +14,7 @@ import { getAlignedChapter, isEnglishInstalled } from './english-queries';
 const englishKey = ['scripture', 'english'];
 
 export async function invalidateEnglishText(queryClient: QueryClient): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: englishKey });
   // An inactive query would otherwise render its outdated rows once before it refetches.
   queryClient.removeQueries({ queryKey: englishKey, type: 'inactive' });
   await queryClient.invalidateQueries({ queryKey: englishKey });

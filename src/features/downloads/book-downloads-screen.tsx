@@ -5,8 +5,11 @@ import { z } from 'zod';
 
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { ScreenList } from '@/components/screen-list';
+import { usePlayer } from '@/data/audio/player-hooks';
 import { useDeleteChapterAudio } from '@/data/downloads/deletion-hooks';
 import { createBookTargets, getDownloadKey } from '@/data/downloads/download';
+import type { AudioTarget } from '@/data/downloads/download';
+import { useDownloadSummary } from '@/data/downloads/download-hooks';
 import { books, psalmsBook } from '@/lib/scripture/books';
 
 import { BookHeader } from './book-header';
@@ -15,9 +18,27 @@ import { DownloadsLayout } from './downloads-layout';
 
 const parametersSchema = z.object({ book: z.coerce.number().int().min(1).max(books.length) });
 
-export function BookDownloadsScreen(): ReactNode {
+function ChapterRow({ target }: { target: AudioTarget }): ReactNode {
   const { t } = useTranslation('downloads');
   const { mutate: deleteChapter } = useDeleteChapterAudio();
+  const { playChapter } = usePlayer();
+  const { state } = useDownloadSummary([target]);
+
+  return (
+    <DownloadRow
+      title={t(target.book === psalmsBook ? 'psalm' : 'chapter', { number: target.chapter })}
+      targets={[target]}
+      onDelete={() => deleteChapter(target)}
+      action={
+        state === 'done'
+          ? { icon: 'play-circle', hint: t('labels.play'), onPress: () => playChapter(target) }
+          : undefined
+      }
+    />
+  );
+}
+
+export function BookDownloadsScreen(): ReactNode {
   const parameters = parametersSchema.safeParse(useLocalSearchParams());
   if (!parameters.success) return <NotFoundScreen />;
   const { book } = parameters.data;
@@ -28,13 +49,7 @@ export function BookDownloadsScreen(): ReactNode {
         data={createBookTargets(book)}
         keyExtractor={getDownloadKey}
         ListHeaderComponent={<BookHeader book={book} />}
-        renderItem={({ item }) => (
-          <DownloadRow
-            title={t(book === psalmsBook ? 'psalm' : 'chapter', { number: item.chapter })}
-            targets={[item]}
-            onDelete={() => deleteChapter(item)}
-          />
-        )}
+        renderItem={({ item }) => <ChapterRow target={item} />}
       />
     </DownloadsLayout>
   );

@@ -4,18 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { spacing } from '@/constants/layout';
+import { useLocale } from '@/contexts/locale-context';
+import { usePlayer } from '@/data/audio/player-hooks';
 import { createBookTargets } from '@/data/downloads/download';
 import { useDownloadActions, useDownloadSummary } from '@/data/downloads/download-hooks';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
+import { scriptLanguages } from '@/i18n/languages';
 
 import { DownloadHero } from './download-hero';
-import { DownloadStatus } from './download-status';
 import { useDownloadText } from './use-download-text';
 
 export function BookHeader({ book }: { book: number }): ReactNode {
   const { t } = useTranslation('downloads');
+  const { script } = useLocale();
   const { formatBook } = useReferenceFormatter();
-  const { formatChapterCount } = useDownloadText();
+  const { formatChapterCount, formatSummary } = useDownloadText();
+  const { playChapters } = usePlayer();
   const targets = createBookTargets(book);
   const summary = useDownloadSummary(targets);
   const { startDownloads, cancelDownloads } = useDownloadActions(targets);
@@ -28,14 +32,23 @@ export function BookHeader({ book }: { book: number }): ReactNode {
 
   return (
     <View style={styles.header}>
-      <DownloadHero title={formatBook(book)}>
-        <DownloadStatus targets={targets} summary={summary} />
-      </DownloadHero>
+      <DownloadHero
+        title={formatBook(book)}
+        titleLanguage={scriptLanguages[script]}
+        detail={formatSummary(summary, targets)}
+      />
       {remainingCount > 0 && (
         <Button icon="download" label={downloadLabel} onPress={startDownloads} />
       )}
       {remainingCount === 0 && summary.pendingCount > 0 && (
         <Button variant="secondary" label={t('actions.cancel')} onPress={cancelDownloads} />
+      )}
+      {summary.state === 'done' && (
+        <Button
+          icon="headphones"
+          label={t('actions.playBook')}
+          onPress={() => playChapters(targets)}
+        />
       )}
     </View>
   );

@@ -4,25 +4,33 @@ import { StyleSheet } from 'react-native';
 
 import { Artwork } from '@/components/artwork/artwork';
 import { Text } from '@/components/text';
+import { serifFonts } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/layout';
+import type { Language } from '@/i18n/languages';
 
-export function DownloadHero({
-  title,
-  children,
-}: {
+interface DownloadHeroProps {
   title: string;
-  children: ReactNode;
-}): ReactNode {
+  /** Selects the font of `title`. */
+  titleLanguage: Language;
+  detail: string;
+}
+
+export function DownloadHero({ title, titleLanguage, detail }: DownloadHeroProps): ReactNode {
   const { t } = useTranslation('downloads');
   return (
     <Artwork preset="sea" style={styles.hero}>
       <Text variant="label" color="accent">
         {t('recording')}
       </Text>
-      <Text variant="heading" style={styles.title}>
+      <Text
+        variant="heading"
+        style={[styles.title, { fontFamily: serifFonts[titleLanguage].bold }]}
+      >
         {title}
       </Text>
-      {children}
+      <Text variant="secondary" color="textSecondary">
+        {detail}
+      </Text>
     </Artwork>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
 import { DownloadButton } from '@/components/downloads/download-button';
 import { Icon } from '@/components/icon';
+import type { IconName } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -12,53 +13,62 @@ import { spacing } from '@/constants/layout';
 import type { AudioTarget } from '@/data/downloads/download';
 import { useDownloadActions, useDownloadSummary } from '@/data/downloads/download-hooks';
 
-import { DownloadStatus } from './download-status';
+import { useDownloadText } from './use-download-text';
 
 interface DownloadRowProps {
   title: string;
   targets: readonly AudioTarget[];
   onDelete: () => void;
-  onPress?: () => void;
+  /** What a press on the text does. `hint` describes it to a screen reader. */
+  action?: { icon: IconName; hint: string; onPress: () => void };
+}
+
+/** Dismisses failed chapters, or else deletes finished ones. */
+function RemoveButton({ title, targets, onDelete }: DownloadRowProps): ReactNode {
+  const { t } = useTranslation('downloads');
+  const { state, doneCount, pendingCount } = useDownloadSummary(targets);
+  const { cancelDownloads } = useDownloadActions(targets);
+
+  if (state === 'failed') {
+    const label = t('labels.cancel', { name: title });
+    return (
+      <IconButton
+        icon="x"
+        size={18}
+        color="textSecondary"
+        label={label}
+        onPress={cancelDownloads}
+      />
+    );
+  }
+  if (doneCount === 0 || pendingCount > 0) return null;
+  const label = t('labels.delete', { name: title });
+  return (
+    <IconButton icon="trash-2" size={18} color="textSecondary" label={label} onPress={onDelete} />
+  );
 }
 
 /** A chapter or a book, with its status and the actions that apply to it. */
-export function DownloadRow({ title, targets, onDelete, onPress }: DownloadRowProps): ReactNode {
-  const { t } = useTranslation('downloads');
+export function DownloadRow({ title, targets, onDelete, action }: DownloadRowProps): ReactNode {
+  const { formatSummary } = useDownloadText();
   const summary = useDownloadSummary(targets);
-  const { cancelDownloads } = useDownloadActions(targets);
-  const Content = onPress ? Touchable : View;
+  const Content = action ? Touchable : View;
   const hasFailed = summary.state === 'failed';
-  const canDelete = summary.doneCount > 0 && summary.pendingCount === 0 && !hasFailed;
 
   return (
     <Card style={styles.row}>
-      <Content onPress={onPress} style={styles.content}>
+      <Content accessibilityHint={action?.hint} onPress={action?.onPress} style={styles.content}>
         <View style={styles.heading}>
           <Text variant="strong" style={styles.title}>
             {title}
           </Text>
-          {onPress && <Icon name="chevron-right" size={16} color="textSecondary" />}
+          {action && <Icon name={action.icon} size={16} color="textSecondary" />}
         </View>
-        <DownloadStatus targets={targets} summary={summary} />
+        <Text variant="secondary" color={hasFailed ? 'error' : 'textSecondary'}>
+          {formatSummary(summary, targets)}
+        </Text>
       </Content>
-      {hasFailed && (
-        <IconButton
-          icon="x"
-          size={18}
-          color="textSecondary"
-          label={t('labels.cancel', { name: title })}
-          onPress={cancelDownloads}
-        />
-      )}
-      {canDelete && (
-        <IconButton
-          icon="trash-2"
-          size={18}
-          color="textSecondary"
-          label={t('labels.delete', { name: title })}
-          onPress={onDelete}
-        />
-      )}
+      <RemoveButton title={title} targets={targets} onDelete={onDelete} />
       <DownloadButton targets={targets} name={title} />
     </Card>
   );

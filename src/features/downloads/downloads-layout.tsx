@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
+import { MiniPlayer } from '@/components/mini-player';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { allAudioTargets, createBookTargets } from '@/data/downloads/download';
@@ -39,6 +40,7 @@ export function DownloadsLayout({ book, children }: DownloadsLayoutProps): React
       </StackHeader>
       <QueryContent query={recovery}>{() => children}</QueryContent>
       <QueueBanner />
+      <MiniPlayer />
       <DeleteAudioDialog isOpen={isConfirming} book={book} onClose={() => setIsConfirming(false)} />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useReducer, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,11 +7,12 @@ import { StyleSheet } from 'react-native';
 import { ChipGroup } from '@/components/chip-group';
 import { EmptyState } from '@/components/empty-state';
 import { ScreenList } from '@/components/screen-list';
-import { Text } from '@/components/text';
 import { spacing } from '@/constants/layout';
+import { useLocale } from '@/contexts/locale-context';
 import { useServices } from '@/contexts/services-context';
 import { createBookTargets } from '@/data/downloads/download';
 import { useDownloadedBytes, useRequestedBooks } from '@/data/downloads/download-hooks';
+import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import { formatByteCount } from '@/lib/format-byte-count';
 import { books } from '@/lib/scripture/books';
@@ -27,21 +28,26 @@ type Filter = (typeof filters)[number];
 
 function StorageSummary(): ReactNode {
   const { t } = useTranslation('downloads');
+  const { language } = useLocale();
   const { fileStorage } = useServices();
   const usedBytes = useDownloadedBytes();
+  // The free space has no change event, and the user may leave the app to free some.
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useAppStateChange(forceRender);
   const title =
     usedBytes > 0 ? t('usedSpace', { size: formatByteCount(usedBytes) }) : t('introduction');
 
   return (
-    <DownloadHero title={title}>
-      <Text variant="secondary" color="textSecondary">
-        {t('freeSpace', { size: formatByteCount(fileStorage.getFreeBytes()) })}
-      </Text>
-    </DownloadHero>
+    <DownloadHero
+      title={title}
+      titleLanguage={language}
+      detail={t('freeSpace', { size: formatByteCount(fileStorage.getFreeBytes()) })}
+    />
   );
 }
 
 function BookRow({ book }: { book: number }): ReactNode {
+  const { t } = useTranslation('downloads');
   const { formatBook } = useReferenceFormatter();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -50,7 +56,11 @@ function BookRow({ book }: { book: number }): ReactNode {
         title={formatBook(book)}
         targets={createBookTargets(book)}
         onDelete={() => setIsConfirming(true)}
-        onPress={() => router.push({ pathname: '/downloads/[book]', params: { book } })}
+        action={{
+          icon: 'chevron-right',
+          hint: t('labels.open'),
+          onPress: () => router.push({ pathname: '/downloads/[book]', params: { book } }),
+        }}
       />
       <DeleteAudioDialog isOpen={isConfirming} book={book} onClose={() => setIsConfirming(false)} />
     </>

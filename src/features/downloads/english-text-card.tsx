@@ -18,15 +18,16 @@ export function EnglishTextCard(): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        {isInstalled ? <IconBadge icon="check" tone="success" /> : <IconBadge icon="globe" />}
+        {isInstalled ? <IconBadge icon="check" tone="success" /> : <IconBadge icon="columns" />}
         <View style={styles.heading}>
           <Text variant="strong">{t('english.title')}</Text>
           <Text variant="secondary" color="textSecondary" aria-live="polite">
             {t(isInstalled ? 'english.installed' : 'english.size')}
           </Text>
         </View>
+        {isInstalled && <EnglishDeleteButton />}
       </View>
-      {isInstalled ? <EnglishDeleteButton /> : <EnglishDownloadControls />}
+      {!isInstalled && <EnglishDownloadControls />}
     </Card>
   );
 }

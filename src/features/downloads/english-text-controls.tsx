@@ -74,11 +74,12 @@ export function EnglishDeleteButton(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button
-        variant="secondary"
+      <IconButton
         icon="trash-2"
+        size={18}
+        color="textSecondary"
         label={t('english.delete')}
-        isBusy={deletion.isPending}
+        disabled={deletion.isPending}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/notice';
 import { ScreenFooter } from '@/components/screen';
@@ -9,8 +10,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 
 import { useDownloadText } from './use-download-text';
 
-/** The state of the audio queue. It is below the list, so that its appearance moves no row. */
-export function QueueBanner(): ReactNode {
+function useQueueNotice(): ComponentProps<typeof Notice> | null {
   const { t } = useTranslation('downloads');
   const { formatChapterCount } = useDownloadText();
   const { pendingCount, failedCount, error } = useDownloadSummary(allAudioTargets);
@@ -18,30 +18,38 @@ export function QueueBanner(): ReactNode {
   const isOnline = useIsOnline();
 
   if (pendingCount > 0) {
-    const action = { label: t('actions.cancelAll'), onPress: cancelDownloads };
-    return (
-      <ScreenFooter>
-        <Notice icon="smartphone" message={t('keepOpen')} action={action} />
-      </ScreenFooter>
-    );
+    return {
+      icon: 'smartphone',
+      message: t('keepOpen'),
+      action: { label: t('actions.cancelAll'), onPress: cancelDownloads },
+    };
   }
   if (error) {
-    const message = t('failureNotice', {
-      chapters: formatChapterCount(failedCount),
-      reason: t(isOnline ? `errors.${error}` : 'offline'),
-    });
-    const action = { label: t('actions.retryAll'), onPress: retryDownloads };
-    return (
-      <ScreenFooter>
-        <Notice icon="alert-circle" tone="error" message={message} action={action} />
-      </ScreenFooter>
-    );
+    const reason = t(isOnline ? `errors.${error}` : 'offline');
+    return {
+      icon: 'alert-circle',
+      tone: 'error',
+      message: t('failureNotice', { chapters: formatChapterCount(failedCount), reason }),
+      action: { label: t('actions.retryAll'), onPress: retryDownloads },
+    };
   }
+  return isOnline ? null : { icon: 'wifi-off', message: t('offlineNotice') };
+}
+
+/** The state of the audio queue. It is below the list, so that its appearance moves no row. */
+export function QueueBanner(): ReactNode {
+  const notice = useQueueNotice();
+  if (!notice) return null;
   return (
-    !isOnline && (
+    <ScrollView alwaysBounceVertical={false} style={styles.banner}>
       <ScreenFooter>
-        <Notice icon="wifi-off" message={t('offlineNotice')} />
+        <Notice {...notice} />
       </ScreenFooter>
-    )
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // At the largest font sizes the notice would otherwise displace the list.
+  banner: { flexGrow: 0, maxHeight: '35%' },
+});
