@@ -1,4 +1,7 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useTheme } from '@/contexts/theme-context';
 
 interface InputText {
   /** The text that the input shows. */
@@ -26,6 +29,15 @@ export function useInputText(storedText: string, draftText: string | undefined):
   const latestText = draftText ?? (hasStoredTextChanged ? storedText : input.text);
   if (latestText !== input.text) {
     setInput({ text: latestText, revision: input.revision + 1, defaultValue: latestText });
+  }
+
+  // React Native resets an input to `defaultValue` when its text attributes change (see
+  // `updateStateIfNeeded` in BaseTextInputShadowNode.h), so `defaultValue` must be current then.
+  const styleKey = `${useTheme().colors.text} ${useWindowDimensions().fontScale}`;
+  const [previousStyleKey, setPreviousStyleKey] = useState(styleKey);
+  if (styleKey !== previousStyleKey) {
+    setPreviousStyleKey(styleKey);
+    setInput((current) => ({ ...current, defaultValue: current.text }));
   }
 
   return { ...input, setTypedText: (text) => setInput((current) => ({ ...current, text })) };
