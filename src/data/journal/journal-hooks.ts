@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/services-context';
@@ -23,9 +24,13 @@ interface JournalUpdate {
 }
 
 export function useJournalEntry(date: CalendarDate): UseQueryResult<JournalEntry | null> {
-  return useRecordsQuery(createRecordsKey(['journal'], 'entry', date), (database) =>
-    getJournalEntry(database, date)
-  );
+  const { recordsDatabase } = useServices();
+  return useQuery({
+    queryKey: createRecordsKey(['journal'], 'entry', date),
+    queryFn: () => getJournalEntry(recordsDatabase, date),
+    // An unobserved query is not refetched after a write, and an editor must not open on its text.
+    gcTime: 0,
+  });
 }
 
 export function useJournalEntries(

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
@@ -24,9 +24,13 @@ const features = [
   { id: 'privacy', icon: 'lock', tone: 'success' },
 ] as const;
 
+/** Below this window height, the regular layout needs scrolling. */
+const minRegularHeight = 780;
+
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation('onboarding');
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < minRegularHeight;
   const locale = useLocale();
   const { hasCompletedOnboarding } = useSettings();
   const { mutate: updateSettings } = useUpdateSettings();
@@ -38,8 +42,8 @@ export function OnboardingScreen(): ReactNode {
       <LightStatusBar />
       <View style={[styles.statusBar, { height: insets.top }]} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <OnboardingHero />
-        <ScreenColumn style={[styles.column, styles.features]}>
+        <OnboardingHero isCompact={isCompact} />
+        <ScreenColumn style={[styles.column, styles.features, isCompact && styles.compactFeatures]}>
           {features.map(({ id, icon, tone }) => (
             <View key={id} accessible style={styles.feature}>
               <IconBadge icon={icon} tone={tone} />
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   column: { maxWidth: 440 },
   features: { gap: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
+  compactFeatures: { gap: spacing.md, paddingTop: spacing.screen, paddingBottom: 0 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   featureText: { flex: 1 },
   languages: { justifyContent: 'center' },

@@ -20,7 +20,7 @@ function JournalField({
   storedText,
   ...props
 }: JournalEditorProps & { storedText: string }): ReactNode {
-  const { t } = useTranslation('today');
+  const { t } = useTranslation(['today', 'common']);
   const autosave = useJournalAutosave(date, storedText);
 
   return (
@@ -35,6 +35,8 @@ function JournalField({
         label={t('journal.title')}
         isLabelHidden
         placeholder={t('journal.placeholder')}
+        // Below a long entry, the status in the heading is off screen.
+        error={autosave.status === 'failed' ? t('common:errors.write') : undefined}
         multiline
         scrollEnabled={false}
         style={styles.input}

@@ -6,7 +6,6 @@ import { Divider } from '@/components/divider';
 import { ReadingText } from '@/components/reading-text';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/layout';
-import { useLocale } from '@/contexts/locale-context';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 
 import { BreathingGuide } from './breathing-guide';
@@ -14,20 +13,12 @@ import type { DatedDevotional } from './devotional-loader';
 import { DevotionalPassage } from './devotional-passage';
 import { JournalEditor } from './journal-editor';
 import type { MeditationPage } from './meditation-pages';
+import { MeditationPrompt } from './meditation-prompt';
 import { SilenceTimer } from './silence-timer';
 
 interface MeditationContentProps {
   devotional: DatedDevotional;
   page: MeditationPage;
-}
-
-function Prompt({ text }: { text: string | undefined }): ReactNode {
-  const { language } = useLocale();
-  return (
-    <ReadingText font="content" scale={language === 'en' ? 1 : 1.15} style={styles.centered}>
-      {text}
-    </ReadingText>
-  );
 }
 
 function ReadStep({ devotional }: { devotional: DatedDevotional }): ReactNode {
@@ -63,7 +54,7 @@ function StepBody({ devotional, page }: MeditationContentProps): ReactNode {
     case 'still':
       return (
         <>
-          <Prompt text={t('meditation.stillPrompt')} />
+          <MeditationPrompt text={t('meditation.stillPrompt')} />
           <BreathingGuide />
         </>
       );
@@ -72,18 +63,18 @@ function StepBody({ devotional, page }: MeditationContentProps): ReactNode {
     case 'meditate':
       return (
         <>
-          <Prompt text={devotional.questions[page.questionIndex]} />
+          <MeditationPrompt text={devotional.questions[page.questionIndex]} />
           <SilenceTimer />
         </>
       );
     case 'pray':
-      return <Prompt text={devotional.prayer} />;
+      return <MeditationPrompt text={devotional.prayer} />;
     case 'practice':
-      return <Prompt text={devotional.practice} />;
+      return <MeditationPrompt text={devotional.practice} />;
     case 'write':
       return (
         <View style={styles.journal}>
-          <Prompt text={t('meditation.writePrompt')} />
+          <MeditationPrompt text={t('meditation.writePrompt')} />
           <JournalEditor date={devotional.date} />
         </View>
       );

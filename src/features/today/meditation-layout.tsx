@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Artwork } from '@/components/artwork/artwork';
+import { artworkGradients } from '@/constants/colors';
 import { maxContentWidth, spacing } from '@/constants/layout';
 
 import { FadeView } from './fade-view';
@@ -18,11 +20,11 @@ interface MeditationLayoutProps {
 
 /** The height of the moon and terrain, relative to the shorter side of the artwork. */
 const sceneFraction = 0.35;
-const dimmedOpacity = 0.14;
+const [zenithColor, skyColor] = artworkGradients.night;
 /** Keeps the caret above the footer, which is attached to the keyboard. */
 const keyboardOffset = 120;
 
-/** Centres a step in the night sky. Content that would overlap the moon dims the artwork. */
+/** Centres a step in the night sky. Content that would overlap the moon hides the scene. */
 export function MeditationLayout({ step, children }: MeditationLayoutProps): ReactNode {
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [contentHeight, setContentHeight] = useState(0);
@@ -32,7 +34,8 @@ export function MeditationLayout({ step, children }: MeditationLayoutProps): Rea
 
   return (
     <View style={styles.fill}>
-      <FadeView opacity={isOverlapping ? dimmedOpacity : 1} style={StyleSheet.absoluteFill}>
+      <LinearGradient colors={[zenithColor, skyColor]} style={StyleSheet.absoluteFill} />
+      <FadeView opacity={isOverlapping ? 0 : 1} style={StyleSheet.absoluteFill}>
         <Artwork preset="night" style={styles.fill} />
       </FadeView>
       <MeditationHeader step={step} />

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useKeepAwake } from 'expo-keep-awake';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import { Touchable } from '@/components/touchable';
 import { serifFonts } from '@/constants/fonts';
 import { minTouchTarget, spacing } from '@/constants/layout';
 import { formatDuration } from '@/data/audio/format-playback';
+import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { playCompletionHaptic } from '@/lib/haptics';
 
 import { useCountdown } from './use-countdown';
@@ -27,13 +28,6 @@ const statusIcons = {
   finished: 'rotate-ccw',
 } as const;
 
-function WakeLock(): ReactNode {
-  // Deactivation rejects if activation failed or, on Android, if the activity no longer exists.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
-
-/** Keeps the screen awake until the countdown finishes. */
 export function SilenceTimer(): ReactNode {
   const { t } = useTranslation('today');
   const { status, durationMs, remainingMs, toggleCountdown, resetCountdown } = useCountdown(
@@ -42,9 +36,10 @@ export function SilenceTimer(): ReactNode {
   );
   const time = formatDuration(Math.ceil(remainingMs / 1000));
 
+  useKeepAwake(useIsFocused() && status !== 'finished');
+
   return (
     <View style={styles.timer}>
-      {status !== 'finished' && <WakeLock />}
       <Touchable
         aria-label={t(`timer.actions.${status}`, { time })}
         onPress={toggleCountdown}
