@@ -1,4 +1,4 @@
-import { breakClauses, createHint } from './card-text';
+import { createHint, splitCardLines } from './card-text';
 
 test.each([
   ['耶和华是我的牧者，我必不致缺乏。', '耶＿＿＿＿＿＿＿，我＿＿＿＿＿。'],
@@ -9,7 +9,14 @@ test.each([
 });
 
 test('a line ends after its punctuation and closing marks', () => {
-  const lines = breakClauses('他说：「成了！」便低下头。').split('\n');
+  const lines = splitCardLines('他说：「成了！」便低下头。', 14);
 
   expect(lines).toEqual(['他说：', '「成了！」', '便低下头。']);
+});
+
+test.each([
+  ['a clause that exceeds the line length', '耶和华是我的牧者，我必不致缺乏。'],
+  ['more than six clauses', '圣哉！'.repeat(7)],
+])('text with %s is one paragraph', (_reason, text) => {
+  expect(splitCardLines(text, 8)).toEqual([text]);
 });

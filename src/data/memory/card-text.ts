@@ -1,9 +1,14 @@
-const linePattern = /[^，。；：！？]+[，。；：！？」』）]*/g;
-const clausePattern = /[^，。；：、！？「」『』（）―－…\s]+/g;
+import { splitClauses } from '@/lib/split-clauses';
 
-/** Puts each clause on its own line, with the punctuation that ends it. */
-export function breakClauses(text: string): string {
-  return text.replace(linePattern, '$&\n').trimEnd();
+const clausePattern = /[^，。；：、！？「」『』（）―－…\s]+/g;
+const maxLineCount = 6;
+
+/** Returns one line for each clause if they all fit, and otherwise `text` as one paragraph. */
+export function splitCardLines(text: string, maxLineLength: number): string[] {
+  const lines = splitClauses(text);
+  const canFit =
+    lines.length <= maxLineCount && lines.every((line) => line.length <= maxLineLength);
+  return canFit ? lines : [text];
 }
 
 /** Masks all but the first character of each clause. Punctuation and length are preserved. */

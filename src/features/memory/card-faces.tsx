@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Artwork, landscapePresets } from '@/components/artwork/artwork';
-import { ReadingText } from '@/components/reading-text';
 import { Text } from '@/components/text';
 import { serifFonts } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { useTheme } from '@/contexts/theme-context';
-import { breakClauses, createHint } from '@/data/memory/card-text';
+import { createHint } from '@/data/memory/card-text';
 import type { MemoryCard } from '@/data/memory/memory-queries';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import { scriptLanguages } from '@/i18n/languages';
 import { getVerseId } from '@/lib/scripture/verse-id';
 
+import { CardText } from './card-text';
 import { MemoryLevel } from './memory-level';
 
 interface CardFaceProps {
@@ -59,15 +59,19 @@ export function CardFront({
             {formatRange(favorite)}
           </Text>
           {isHintShown ? (
-            <ReadingText style={[styles.text, styles.hint]}>
-              {breakClauses(createHint(text))}
-            </ReadingText>
+            <CardText text={createHint(text)} />
           ) : (
             <MemoryLevel box={favorite.memoryBox} />
           )}
         </FaceContent>
       </View>
-      <Pressable aria-hidden focusable={false} style={styles.landscape} onPress={onPress} />
+      <Pressable
+        aria-hidden
+        accessible={false}
+        focusable={false}
+        style={styles.landscape}
+        onPress={onPress}
+      />
     </Artwork>
   );
 }
@@ -81,9 +85,7 @@ export function CardBack({ card: { favorite, text }, onPress }: CardFaceProps): 
     <View style={[styles.face, styles.back, faceColors]}>
       <View style={[styles.frame, { borderColor: colors.accentContainer }]}>
         <FaceContent onPress={onPress}>
-          <ReadingText scale={1.1} style={styles.text}>
-            {breakClauses(text)}
-          </ReadingText>
+          <CardText text={text} />
           <Text variant="label" color="accent" style={styles.text}>
             {formatRange(favorite)}
           </Text>
@@ -96,7 +98,7 @@ export function CardBack({ card: { favorite, text }, onPress }: CardFaceProps): 
 const styles = StyleSheet.create({
   face: { flex: 1, borderRadius: radii.sheet },
   // Below this height the gradient is too light for white text.
-  sky: { height: '70%' },
+  sky: { height: '70%', paddingHorizontal: 11 },
   landscape: { flex: 1 },
   back: { padding: spacing.sm, borderWidth: 1 },
   frame: { flex: 1, borderWidth: 2, borderRadius: radii.card, overflow: 'hidden' },
@@ -110,5 +112,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.screen,
   },
   text: { textAlign: 'center' },
-  hint: { letterSpacing: 2 },
 });
