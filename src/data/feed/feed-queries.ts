@@ -21,9 +21,10 @@ const notesSql = `
   SELECT 'note' AS kind, ${commonColumns}, updatedAt, text, NULL AS color, ${nullJournalColumns}
   FROM notes`;
 
+// CROSS JOIN fixes the join order, so that the newest entries are read from journal_by_time.
 const journalSql = `
   SELECT 'journal' AS kind, ${commonColumns}, updatedAt, text, NULL AS color, date, title, favourite
-  FROM journal JOIN devotionals USING (day)`;
+  FROM journal CROSS JOIN devotionals USING (day)`;
 
 const hasTextSql = `trim(text, ' \t\r\n\u3000') != ''`;
 
@@ -49,7 +50,8 @@ export function serializeDevotionals(devotionals: ReadonlyMap<number, Devotional
 
 /**
  * Returns the page that starts at `offset`, or every record if `offset` is omitted. SQLite merges
- * the sources in index order and stops when the page is full.
+ * the sources in index order and stops when the page is full. Only the journal's canonical order
+ * has no index.
  */
 export function getFeedRecords(
   database: SqlExecutor,

@@ -23,7 +23,7 @@ export interface FeedSearch {
   normalizeText: TextNormalizer;
 }
 
-export interface SearchCandidate {
+interface SearchCandidate {
   record: FeedRecord;
   normalizedText: string;
 }
