@@ -27,6 +27,8 @@ function DeleteAction({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <Touchable
       aria-hidden
+      accessible={false}
+      focusable={false}
       style={[styles.action, { backgroundColor: colors.errorContainer }]}
       onPress={onPress}
     >
