@@ -69,5 +69,7 @@ export async function typeText(label, text) {
 export async function pickDateTime(value) {
   fireEvent(screen.getByTestId('date-time-picker'), 'change', value);
   await advanceTime();
-  if (Platform.OS === 'ios') await pressControl(i18n.t('actions.done'));
+  if (Platform.OS !== 'ios') return;
+  // An editor's header can have a Done button too.
+  await pressElement(screen.getAllByRole('button', { name: i18n.t('actions.done') }).at(-1));
 }
