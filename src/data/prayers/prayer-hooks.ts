@@ -1,10 +1,11 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { useUndoableMutation } from '@/data/annotations/use-undoable-mutation';
+import type { UndoableMutation } from '@/data/annotations/use-undoable-mutation';
 import { useAutosave } from '@/data/autosave/use-autosave';
 import type { Autosave } from '@/data/autosave/use-autosave';
 import { createRecordsKey, useRecordsMutation, useRecordsQuery } from '@/data/query/record-hooks';
 import { i18n } from '@/i18n/i18n';
-import { showToast } from '@/lib/toast';
 
 import type { PrayerItem, PrayerProgress, PrayerText } from './prayer-item';
 import {
@@ -38,15 +39,13 @@ export function useSavePrayerProgress(): UseMutationResult<void, Error, PrayerPr
 }
 
 /** Deletes an item by id and shows a toast with Undo. */
-export function useDeletePrayer(): UseMutationResult<PrayerItem | null, Error, string> {
-  const { mutate: restorePrayer } = useRecordsMutation(['prayers'], savePrayer);
-  return useRecordsMutation(['prayers'], deletePrayer, {
-    onSuccess(deletedPrayer) {
-      if (!deletedPrayer) return;
-      showToast({
-        message: i18n.t('prayer:deleted'),
-        action: { label: i18n.t('actions.undo'), onPress: () => restorePrayer(deletedPrayer) },
-      });
-    },
+export function useDeletePrayer(): UndoableMutation<string> {
+  return useUndoableMutation(['prayers'], async (transaction, id) => {
+    const prayer = await deletePrayer(transaction, id);
+    if (!prayer) return null;
+    return {
+      message: i18n.t('prayer:deleted'),
+      undoWrite: (undoTransaction) => savePrayer(undoTransaction, prayer),
+    };
   });
 }

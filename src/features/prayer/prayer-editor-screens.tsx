@@ -22,12 +22,13 @@ function PrayerEditor({ id, newPrayer }: { id: string; newPrayer?: PrayerItem })
   const [latestPrayer, setLatestPrayer] = useState(newPrayer);
   if (storedPrayer && storedPrayer !== latestPrayer) setLatestPrayer(storedPrayer);
 
+  if (storedPrayer) return <PrayerForm prayer={storedPrayer} recordState="stored" />;
   if (!latestPrayer) return <QueryContent query={query}>{() => <NotFoundScreen />}</QueryContent>;
 
   return (
     <PrayerForm
-      prayer={storedPrayer ?? { ...latestPrayer, ...emptyText }}
-      isStored={storedPrayer !== undefined}
+      prayer={{ ...latestPrayer, ...emptyText }}
+      recordState={latestPrayer === newPrayer ? 'new' : 'emptied'}
     />
   );
 }

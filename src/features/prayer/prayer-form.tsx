@@ -1,16 +1,17 @@
 import { useRef } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TextInput } from 'react-native';
 
+import { Button } from '@/components/button';
 import { StackHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
-import { ListCard } from '@/components/list-card';
-import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
 import { SaveStatus } from '@/components/save-status';
 import { Screen, ScreenScrollView } from '@/components/screen';
 import { TextField } from '@/components/text-field';
+import { spacing } from '@/constants/layout';
 import { useDeletePrayer, usePrayerAutosave } from '@/data/prayers/prayer-hooks';
 import type { PrayerItem } from '@/data/prayers/prayer-item';
 import { goBack } from '@/lib/navigation';
@@ -19,75 +20,79 @@ import { PrayerStatusCard } from './prayer-status-card';
 
 interface PrayerFormProps {
   prayer: PrayerItem;
-  /** False while the item has no saved text. */
-  isStored: boolean;
+  /** An item has a row only while it has text. */
+  recordState: 'new' | 'stored' | 'emptied';
 }
 
-export function PrayerForm({ prayer, isStored }: PrayerFormProps): ReactNode {
-  const { t } = useTranslation(['common', 'prayer']);
+export function PrayerForm({ prayer, recordState }: PrayerFormProps): ReactNode {
+  const { t } = useTranslation(['prayer', 'common']);
   const detailInputRef = useRef<TextInput>(null);
   const title = usePrayerAutosave(prayer, 'title');
   const detail = usePrayerAutosave(prayer, 'detail');
   const { mutate: deletePrayer } = useDeletePrayer();
 
-  const runAfterSaving = async (action: () => void): Promise<void> => {
-    if ((await title.saveDraft()) && (await detail.saveDraft())) action();
+  const saveAndClose = async (): Promise<boolean> => {
+    const isSaved = (await title.saveDraft()) && (await detail.saveDraft());
+    if (isSaved) goBack();
+    return isSaved;
   };
 
   // Saving first lets Undo restore the latest text.
-  const deleteAndClose = (): Promise<void> =>
-    runAfterSaving(() => deletePrayer(prayer.id, { onSuccess: goBack }));
+  const closeAndDelete = async (): Promise<void> => {
+    if (await saveAndClose()) deletePrayer(prayer.id);
+  };
 
   return (
     <Screen>
-      <StackHeader title={t('prayer:editor.title')}>
-        <SaveStatus autosaves={[title, detail]} />
-        <IconButton
-          icon="check"
-          color="primary"
-          label={t('actions.done')}
-          onPress={() => void runAfterSaving(goBack)}
+      <StackHeader title={t('editor.title')}>
+        {recordState === 'stored' && (
+          <IconButton
+            icon="trash-2"
+            size={20}
+            color="textSecondary"
+            label={t('editor.delete')}
+            onPress={() => void closeAndDelete()}
+          />
+        )}
+        <Button
+          variant="plain"
+          label={t('common:actions.done')}
+          style={styles.doneButton}
+          onPress={() => void saveAndClose()}
         />
       </StackHeader>
       <ScreenScrollView>
         <TextField
           key={title.inputKey}
           {...title.inputProps}
-          label={t('prayer:editor.titleLabel')}
-          placeholder={t('prayer:editor.titlePlaceholder')}
-          autoFocus={!isStored}
+          label={t('editor.titleLabel')}
+          placeholder={t('editor.titlePlaceholder')}
+          autoFocus={recordState === 'new'}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => detailInputRef.current?.focus()}
         />
-        <TextField
-          key={detail.inputKey}
-          {...detail.inputProps}
-          ref={detailInputRef}
-          label={t('prayer:editor.detailLabel')}
-          placeholder={t('prayer:editor.detailPlaceholder')}
-          multiline
-          style={styles.detail}
-        />
-        {isStored && (
-          <>
-            <PrayerStatusCard prayer={prayer} />
-            <ListCard>
-              <ListRow
-                icon="trash-2"
-                title={t('actions.delete')}
-                isDestructive
-                trailing={null}
-                onPress={() => void deleteAndClose()}
-              />
-            </ListCard>
-          </>
-        )}
+        <View>
+          <TextField
+            key={detail.inputKey}
+            {...detail.inputProps}
+            ref={detailInputRef}
+            label={t('editor.detailLabel')}
+            placeholder={t('editor.detailPlaceholder')}
+            multiline
+            scrollEnabled={false}
+            style={styles.detail}
+          />
+          <SaveStatus autosaves={[title, detail]} />
+        </View>
+        {recordState === 'stored' && <PrayerStatusCard prayer={prayer} />}
+        {recordState === 'emptied' && <Notice message={t('editor.emptied')} />}
       </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  doneButton: { paddingHorizontal: spacing.md },
   detail: { minHeight: 160 },
 });
