@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Artwork, landscapePresets } from '@/components/artwork/artwork';
 import { Text } from '@/components/text';
-import { radii, spacing } from '@/constants/layout';
+import { maxContentWidth, radii, spacing } from '@/constants/layout';
 
 interface GroupArtworkProps {
   /** The position of the topic or prophecy group, which selects the scene. */
@@ -19,9 +19,17 @@ interface GroupBannerProps {
   introduction: string;
 }
 
-export function GroupArtwork({ groupIndex, ...props }: GroupArtworkProps): ReactNode {
+// A scene does not reach the sides of a view that is wider than this.
+const maxAspectRatio = 4;
+
+export function GroupArtwork({ groupIndex, style, children }: GroupArtworkProps): ReactNode {
   const preset = landscapePresets[groupIndex % landscapePresets.length] ?? 'dawn';
-  return <Artwork {...props} preset={preset} />;
+  const minHeight = Math.min(useWindowDimensions().width, maxContentWidth) / maxAspectRatio;
+  return (
+    <Artwork preset={preset} style={[style, { minHeight }]}>
+      {children}
+    </Artwork>
+  );
 }
 
 export function GroupBanner({ groupIndex, title, introduction }: GroupBannerProps): ReactNode {

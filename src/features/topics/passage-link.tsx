@@ -9,8 +9,12 @@ import { Touchable } from '@/components/touchable';
 import type { TouchableProps } from '@/components/touchable';
 import type { ColorName } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
+import { useLocale } from '@/contexts/locale-context';
+import { joinEnglishText } from '@/data/english/alignment';
+import { useAlignedRange } from '@/data/english/english-hooks';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import { openPassage } from '@/lib/navigation';
+import { createQuotation } from '@/lib/scripture/quotation';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 interface PassageLinkProps extends Pick<TouchableProps, 'style'> {
@@ -21,6 +25,19 @@ interface PassageLinkProps extends Pick<TouchableProps, 'style'> {
   color?: ColorName;
 }
 
+/** Renders nothing unless the English text is installed. */
+function EnglishQuotation({ range }: { range: VerseRange }): ReactNode {
+  const { data: rows = [] } = useAlignedRange(range);
+  const quotation = createQuotation(joinEnglishText(rows));
+  if (quotation === '') return null;
+
+  return (
+    <ReadingText font="latin" scale={0.82}>
+      {quotation}
+    </ReadingText>
+  );
+}
+
 export function PassageLink({
   range,
   quotation,
@@ -29,6 +46,7 @@ export function PassageLink({
   style,
 }: PassageLinkProps): ReactNode {
   const { t } = useTranslation('topics');
+  const { language } = useLocale();
   const reference = useReferenceFormatter().formatRange(range);
 
   return (
@@ -44,6 +62,7 @@ export function PassageLink({
         <Icon name="chevron-right" size={16} color={color} />
       </View>
       <ReadingText scale={0.9}>{quotation}</ReadingText>
+      {language === 'en' && <EnglishQuotation range={range} />}
     </Touchable>
   );
 }

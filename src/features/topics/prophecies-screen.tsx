@@ -10,22 +10,28 @@ import { Screen, ScreenColumn } from '@/components/screen';
 import { spacing } from '@/constants/layout';
 import type { ProphecyGroup } from '@/data/topics/prophecy';
 import { useProphecyGroups } from '@/data/topics/topic-hooks';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 
 import { ProphecyList } from './prophecy-list';
 
 function ProphecyIndex({ groups }: { groups: ProphecyGroup[] }): ReactNode {
+  const isTablet = useIsTablet();
   const [groupIndex, setGroupIndex] = useState(0);
   const group = groups[groupIndex];
 
   return (
     <>
       <ScreenColumn style={styles.filters}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ScrollView
+          horizontal={!isTablet}
+          bounces={!isTablet}
+          showsHorizontalScrollIndicator={false}
+        >
           <ChipGroup
             values={[...groups.keys()]}
             selectedValue={groupIndex}
             getLabel={(index) => groups[index]?.title ?? ''}
-            style={styles.chips}
+            style={[styles.chips, !isTablet && styles.singleRow]}
             onSelect={setGroupIndex}
           />
         </ScrollView>
@@ -49,5 +55,6 @@ export function PropheciesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: 0, paddingBottom: spacing.xs },
-  chips: { flexWrap: 'nowrap', paddingHorizontal: spacing.screen },
+  chips: { paddingHorizontal: spacing.screen },
+  singleRow: { flexWrap: 'nowrap' },
 });
