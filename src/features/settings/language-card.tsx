@@ -7,7 +7,7 @@ import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { OptionSheet } from '@/components/option-sheet';
 import { useSettings, useUpdateSettings } from '@/data/settings/settings-hooks';
-import type { Language } from '@/i18n/languages';
+import { languageNames, languages } from '@/i18n/languages';
 import { scripts } from '@/lib/scripture/script';
 
 interface OptionRowProps<Value> {
@@ -18,12 +18,7 @@ interface OptionRowProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-// Each language is named in itself, so that a user can find it from any interface language.
-const languageOptions: { value: Language; title: string }[] = [
-  { value: 'zh-Hans', title: '简体中文' },
-  { value: 'zh-Hant', title: '繁體中文' },
-  { value: 'en', title: 'English' },
-];
+const languageOptions = languages.map((value) => ({ value, title: languageNames[value] }));
 
 function OptionRow<Value>({ icon, ...sheetProps }: OptionRowProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);

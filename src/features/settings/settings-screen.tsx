@@ -9,8 +9,10 @@ import { Screen, ScreenScrollView } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { ThemePicker } from '@/components/theme-picker';
 import { useSettings, useUpdateSettings } from '@/data/settings/settings-hooks';
+import { EnglishTextCard } from '@/features/downloads/english-text-card';
 
 import { LanguageCard } from './language-card';
+import { StorageCard } from './storage-card';
 import { UserStatusCard } from './user-status-card';
 
 export function SettingsScreen(): ReactNode {
@@ -28,6 +30,9 @@ export function SettingsScreen(): ReactNode {
         </Card>
         <LanguageCard />
 
+        <SectionLabel>{t('sections.english')}</SectionLabel>
+        <EnglishTextCard />
+
         <SectionLabel>{t('sections.devotion')}</SectionLabel>
         <ListCard>
           <ReminderTimeField
@@ -37,6 +42,9 @@ export function SettingsScreen(): ReactNode {
           />
         </ListCard>
         <UserStatusCard />
+
+        <SectionLabel>{t('sections.storage')}</SectionLabel>
+        <StorageCard />
       </ScreenScrollView>
     </Screen>
   );

@@ -5,14 +5,13 @@ import { Icon } from '@/components/icon';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { useLocale } from '@/contexts/locale-context';
-import { useServices } from '@/contexts/services-context';
+import { useOpenWebPage } from '@/hooks/use-open-web-page';
 import { fhlLicenseUrls } from '@/lib/study/fhl-links';
-import { showToast } from '@/lib/toast';
 import { englishLicenseUrl } from '@/services/english-text-api';
 
 export function SourcesCard(): ReactNode {
   const { t } = useTranslation('settings');
-  const { system } = useServices();
+  const openWebPage = useOpenWebPage();
   const { script } = useLocale();
 
   const sources = [
@@ -23,12 +22,6 @@ export function SourcesCard(): ReactNode {
     { id: 'fonts', url: 'https://openfontlicense.org' },
     { id: 'icons', url: 'https://github.com/feathericons/feather/blob/main/LICENSE' },
   ] as const;
-
-  const openWebPage = (url: string): void => {
-    system
-      .openWebPage(url)
-      .catch(() => showToast({ tone: 'error', message: t('about.linkFailed') }));
-  };
 
   return (
     <ListCard>

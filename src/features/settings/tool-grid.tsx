@@ -36,7 +36,7 @@ function ToolTile({ href, icon, tone, title, description }: ToolTileProps): Reac
 }
 
 export function ToolGrid(): ReactNode {
-  const { t } = useTranslation(['settings', 'prayer', 'topics']);
+  const { t } = useTranslation(['settings', 'prayer', 'memory', 'topics']);
   const { data: prayerCount = 0 } = useActivePrayerCount();
   const { data: dueCardCount = 0 } = useDueCardCount();
 
@@ -54,7 +54,7 @@ export function ToolGrid(): ReactNode {
         href="/memory"
         icon="layers"
         tone="accent"
-        title={t('more.memory')}
+        title={t('memory:title')}
         description={
           dueCardCount > 0 ? t('more.dueCardCount', { count: dueCardCount }) : t('more.noDueCards')
         }
