@@ -46,6 +46,7 @@ test('speed and download', async ({ page, captureScreen }) => {
   await page.getByRole('button', { name: '播放速度' }).click();
   await captureScreen('audio-speed');
   await page.getByRole('radio', { name: '0.75×' }).click();
+  await page.getByRole('radiogroup').waitFor({ state: 'detached' });
 
   await setConditions(page, { network: 'slow' });
   await page.getByRole('button', { name: /^下载/ }).click();
