@@ -14,13 +14,13 @@ test.each([
 });
 
 test('the chapters of a partial day count as read', () => {
-  const planWithDays = createTestPlan(jonahInTwoDays, { 0: [true, true], 1: [true, false] });
+  const { days } = createTestPlan(jonahInTwoDays, { 0: [true, true], 1: [true, false] });
 
-  expect(measureReadAmount(planWithDays)).toEqual({ unit: 'chapters', count: 3 });
+  expect(measureReadAmount(days)).toEqual({ unit: 'chapters', count: 3 });
 });
 
 test('a plan that is split by verse counts read verses', () => {
-  const planWithDays = createTestPlan(psalm119In22Days, { 0: [true], 1: [true] });
+  const { days } = createTestPlan(psalm119In22Days, { 0: [true], 1: [true] });
 
-  expect(measureReadAmount(planWithDays)).toEqual({ unit: 'verses', count: 16 });
+  expect(measureReadAmount(days)).toEqual({ unit: 'verses', count: 16 });
 });

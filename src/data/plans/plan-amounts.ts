@@ -1,12 +1,17 @@
 import { psalmsBook } from '@/lib/scripture/books';
 import type { VerseRange } from '@/lib/scripture/reference';
+import { getVerseCount } from '@/lib/scripture/versification';
 
-import type { Plan, PlanWithDays } from './plan';
+import type { Plan, PlanDay } from './plan';
 import { countVerses, expandSegments } from './plan-passages';
 
 export interface ReadingAmount {
   unit: 'chapters' | 'psalms' | 'verses';
   count: number;
+}
+
+function isWholeChapter({ book, chapter, verseStart, verseEnd }: VerseRange): boolean {
+  return verseStart === 1 && verseEnd === getVerseCount(book, chapter);
 }
 
 function getChapterUnit(chapters: readonly VerseRange[]): ReadingAmount['unit'] {
@@ -24,13 +29,13 @@ export function measureTotalAmount({
     : { unit: 'verses', count: countVerses(chapters) };
 }
 
-/** Counts chapters, or verses if any chapter is divided into several passages. */
-export function measureReadAmount({ plan, days }: PlanWithDays): ReadingAmount {
-  const chapters = expandSegments(plan.segments);
+/** Counts chapters, or verses if any passage is less than a chapter. */
+export function measureReadAmount(days: readonly PlanDay[]): ReadingAmount {
+  const passages = days.flatMap((day) => day.passages);
   const readPassages = days.flatMap((day) =>
     day.passages.filter((_, index) => day.readFlags[index])
   );
-  return days.flatMap((day) => day.passages).length === chapters.length
-    ? { unit: getChapterUnit(chapters), count: readPassages.length }
+  return passages.every(isWholeChapter)
+    ? { unit: getChapterUnit(passages), count: readPassages.length }
     : { unit: 'verses', count: countVerses(readPassages) };
 }

@@ -1,3 +1,5 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -77,9 +79,17 @@ export function PassageChecklist({
     isRead: day.readFlags[passageIndex] === true,
   }));
   const readCount = day.readFlags.filter(Boolean).length;
+  const isDone = readCount === rows.length;
+  const listRef = useRef<FlashListRef<PassageRowProps>>(null);
+
+  // The header shows which day this is and whether it is complete.
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [day.index, isDone]);
 
   return (
     <ScreenList
+      ref={listRef}
       data={rows}
       renderItem={({ item }) => <PassageRow {...item} />}
       ListHeaderComponent={

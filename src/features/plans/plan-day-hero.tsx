@@ -25,7 +25,7 @@ function DayNavigation({ day, dayCount }: { day: PlanDay; dayCount: number }): R
   return (
     <View style={styles.navigation}>
       <Text variant="control" color="textSecondary" style={styles.date}>
-        {[weekday, formatDate(scheduledDate, 'monthDay'), `${index + 1} / ${dayCount}`].join(' · ')}
+        {t('day.date', { weekday, date: formatDate(scheduledDate, 'monthDay') })}
       </Text>
       <IconButton
         icon="chevron-left"
@@ -47,7 +47,13 @@ export function PlanDayHero({ plan, days, day }: PlanWithDays & { day: PlanDay }
   const { t } = useTranslation('plans');
   const formatPassages = usePassagesFormatter();
   const navigation = <DayNavigation day={day} dayCount={days.length} />;
-  if (days.every(isDayDone)) return <FinishedPlanHero plan={plan}>{navigation}</FinishedPlanHero>;
+  if (days.every(isDayDone)) {
+    return (
+      <FinishedPlanHero plan={plan} days={days}>
+        {navigation}
+      </FinishedPlanHero>
+    );
+  }
 
   const isDone = isDayDone(day);
   return (

@@ -21,7 +21,7 @@ import { PassageChecklist } from './passage-checklist';
 import { PlanDayHero } from './plan-day-hero';
 import { PlanRoute } from './plan-route';
 
-/** After `day` is done, the action leads through any days still owed, oldest first. */
+/** After `day` is done, the action leads through the missed and due days, oldest first. */
 function useMainAction(
   days: readonly PlanDay[],
   day: PlanDay

@@ -96,8 +96,8 @@ function PlanDetail({ plan, days, onDelete }: PlanWithDays & { onDelete: () => v
             action={{ label: t('actions.restore'), onPress: () => changeStatus('active') }}
           />
         )}
-        {!oldestUnfinishedDay && <FinishedPlanHero plan={plan} />}
-        <PlanStatistics plan={plan} days={days} missedDayCount={missedDayCount} today={today} />
+        {!oldestUnfinishedDay && <FinishedPlanHero plan={plan} days={days} />}
+        <PlanStatistics days={days} missedDayCount={missedDayCount} today={today} />
         <PlanCalendar days={days} today={today} />
         {isActive && oldestUnfinishedDay && (
           <NextReading

@@ -8,7 +8,7 @@ import type { IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { radii, spacing } from '@/constants/layout';
 import type { PlanWithDays } from '@/data/plans/plan';
-import { measureTotalAmount } from '@/data/plans/plan-amounts';
+import { measureReadAmount } from '@/data/plans/plan-amounts';
 
 import { getPlanArtwork } from './plan-artwork';
 
@@ -45,10 +45,11 @@ export function PlanHero({ templateId, icon, title, message, children }: PlanHer
 
 export function FinishedPlanHero({
   plan,
+  days,
   children,
-}: Pick<PlanWithDays, 'plan'> & Pick<PlanHeroProps, 'children'>): ReactNode {
+}: PlanWithDays & Pick<PlanHeroProps, 'children'>): ReactNode {
   const { t } = useTranslation('plans');
-  const { unit, count } = measureTotalAmount(plan);
+  const { unit, count } = measureReadAmount(days);
   const message = t('finished.message', {
     days: t('amount.days', { count: plan.days }),
     amount: t(`amount.${unit}`, { count }),

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/layout';
-import type { PlanWithDays } from '@/data/plans/plan';
+import type { PlanDay } from '@/data/plans/plan';
 import { measureReadAmount } from '@/data/plans/plan-amounts';
 import { isDayDone } from '@/data/plans/plan-progress';
 import { getDateSpan } from '@/data/plans/plan-schedule';
@@ -13,7 +13,8 @@ import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { parseCalendarDate } from '@/lib/dates/calendar-date';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 
-interface PlanStatisticsProps extends PlanWithDays {
+interface PlanStatisticsProps {
+  days: readonly PlanDay[];
   missedDayCount: number;
   today: CalendarDate;
 }
@@ -42,15 +43,10 @@ function StatisticTile({ value, label }: { value: string | number; label: string
   );
 }
 
-export function PlanStatistics({
-  plan,
-  days,
-  missedDayCount,
-  today,
-}: PlanStatisticsProps): ReactNode {
+export function PlanStatistics({ days, missedDayCount, today }: PlanStatisticsProps): ReactNode {
   const { t } = useTranslation('plans');
   const formatDate = useDateFormatter();
-  const { unit, count } = measureReadAmount({ plan, days });
+  const { unit, count } = measureReadAmount(days);
   const doneDayCount = days.filter(isDayDone).length;
   const { endDate } = getDateSpan(days);
 

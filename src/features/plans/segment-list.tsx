@@ -41,8 +41,10 @@ export function SegmentList({ segments, error, onChange }: SegmentListProps): Re
     isComplete: boolean
   ): void => {
     const segment = segments[index];
+    // A whole book or typed range that is chosen as the start sets the end too.
+    const isSingleBound = target === 'toRef' || (target === 'fromRef' && !isComplete);
     const editedSegment =
-      segment && target !== 'book' ? { ...segment, [target]: selection[target] } : selection;
+      segment && isSingleBound ? { ...segment, [target]: selection[target] } : selection;
     onChange([...segments.slice(0, index), editedSegment, ...segments.slice(index + 1)]);
     setPicker(segment || isComplete ? null : { index, target: 'toRef' });
   };
