@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '@/components/section-label';
-import { TextField } from '@/components/text-field';
 import { getNameError, maxPlanNameLength } from '@/data/plans/plan-draft';
 import type { PaceError, PlanDraft } from '@/data/plans/plan-draft';
 
+import { DraftTextField } from './draft-text-field';
 import { PaceField } from './pace-field';
 import { SegmentList } from './segment-list';
 
@@ -26,16 +25,14 @@ export function PlanContentFields({
   onChange,
 }: PlanContentFieldsProps): ReactNode {
   const { t } = useTranslation('plans');
-  const [defaultName] = useState(draft.name);
   const nameError = isSubmitted || draft.name !== '' ? getNameError(draft.name) : undefined;
 
   return (
     <>
-      <TextField
+      <DraftTextField
         label={t('editor.name')}
         placeholder={t('editor.namePlaceholder')}
-        defaultValue={defaultName}
-        enterKeyHint="done"
+        text={draft.name}
         error={nameError && t(`errors.${nameError}`, { limit: maxPlanNameLength })}
         onChangeText={(name) => onChange({ name })}
       />

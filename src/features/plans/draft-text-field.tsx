@@ -1,0 +1,26 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { TextField } from '@/components/text-field';
+import { useInputText } from '@/data/autosave/use-input-text';
+
+interface DraftTextFieldProps extends ComponentProps<typeof TextField> {
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+/** An uncontrolled field whose `text` is held by the form. */
+export function DraftTextField({ text, onChangeText, ...props }: DraftTextFieldProps): ReactNode {
+  const { revision, defaultValue, setTypedText } = useInputText(text, undefined);
+  return (
+    <TextField
+      key={revision}
+      {...props}
+      defaultValue={defaultValue}
+      enterKeyHint="done"
+      onChangeText={(typedText) => {
+        setTypedText(typedText);
+        onChangeText(typedText);
+      }}
+    />
+  );
+}
