@@ -54,6 +54,7 @@ test('chapter list states', async ({ page, captureScreen }) => {
   await pressButton(page, '下载整卷');
   await page.getByLabel('已下载第 4 章').waitFor();
   await pressButton(page, '聆听本卷');
+  await page.getByText(/1\.0×/).waitFor();
   await captureScreen('downloads-book-done');
   await pressButton(page, '删除音频：第 3 章');
   await captureScreen('downloads-book-undo');
@@ -75,6 +76,8 @@ test('English text states', async ({ page, captureScreen }) => {
 
   await setConditions(page, { network: 'online' });
   await pressButton(page, '重试');
+  await page.getByText(/正在安装/).waitFor();
+  await captureScreen('downloads-english-installing');
   await page.getByText('已下载，可离线阅读').waitFor({ timeout: 60_000 });
   await captureScreen('downloads-english-installed');
   await pressButton(page, '删除英文经文');

@@ -19,7 +19,7 @@ export function BookHeader({ book }: { book: number }): ReactNode {
   const { script } = useLocale();
   const { formatBook } = useReferenceFormatter();
   const { formatChapterCount, formatSummary } = useDownloadText();
-  const { playChapters } = usePlayer();
+  const { playChapter } = usePlayer();
   const targets = createBookTargets(book);
   const summary = useDownloadSummary(targets);
   const { startDownloads, cancelDownloads } = useDownloadActions(targets);
@@ -47,7 +47,7 @@ export function BookHeader({ book }: { book: number }): ReactNode {
         <Button
           icon="headphones"
           label={t('actions.playBook')}
-          onPress={() => playChapters(targets)}
+          onPress={() => playChapter({ book, chapter: 1 })}
         />
       )}
     </View>
