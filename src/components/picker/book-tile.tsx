@@ -17,11 +17,14 @@ interface BookTileProps {
   onPress: () => void;
 }
 
+const maxEnglishNameLength = 13;
+
 export function BookTile({ book, isExpanded, onPress }: BookTileProps): ReactNode {
   const { colors } = useTheme();
   const { language, script } = useLocale();
   const { formatBook } = useReferenceFormatter();
   const { names, abbreviations } = getBook(book);
+  const { english } = names.english.length > maxEnglishNameLength ? abbreviations : names;
   const tileColors = isExpanded
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.border };
@@ -41,7 +44,7 @@ export function BookTile({ book, isExpanded, onPress }: BookTileProps): ReactNod
         {abbreviations[script]}
       </Text>
       <Text variant="caption" color="textSecondary" style={styles.name}>
-        {language === 'en' ? `${names[script]}\n${names.english}` : names[script]}
+        {language === 'en' ? `${names[script]}\n${english}` : names[script]}
       </Text>
     </Touchable>
   );

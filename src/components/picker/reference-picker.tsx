@@ -9,6 +9,7 @@ import { maxContentWidth, spacing } from '@/constants/layout';
 import { getTestament, testaments } from '@/lib/scripture/books';
 import { getReferenceRange } from '@/lib/scripture/parse-reference';
 import type { ValidReference } from '@/lib/scripture/parse-reference';
+import { getChapterCount } from '@/lib/scripture/versification';
 
 import { BookGrid } from './book-grid';
 import type { BookIndexProps } from './book-index-props';
@@ -24,11 +25,18 @@ interface ReferencePickerProps extends SelectionProps {
   mode?: 'chapter' | 'verse';
 }
 
-function BookIndex({
-  layout,
-  ...props
-}: Pick<ReferencePickerProps, 'layout'> & Omit<BookIndexProps, 'onExpandedLayout'>): ReactNode {
-  const { scrollViewProps, scrollIntoView } = useScrollIntoView();
+interface ScrollingIndexProps
+  extends
+    Omit<BookIndexProps, 'onExpandedLayout'>,
+    Pick<ReferencePickerProps, 'layout' | 'currentChapter'> {}
+
+function ScrollingIndex({ layout, currentChapter, ...props }: ScrollingIndexProps): ReactNode {
+  const showsCurrentChapter =
+    currentChapter?.book === props.expandedBook &&
+    getTestament(currentChapter.book) === props.testament;
+  const { scrollViewProps, scrollIntoView } = useScrollIntoView(
+    showsCurrentChapter ? currentChapter.chapter / getChapterCount(currentChapter.book) : 0
+  );
   const Books = layout === 'list' ? BookList : BookGrid;
   return (
     <ScrollView
@@ -75,9 +83,10 @@ function PickerContent({ layout, mode, ...selectionProps }: ReferencePickerProps
           )}
         </View>
       </View>
-      <BookIndex
+      <ScrollingIndex
         key={testament}
         layout={layout}
+        currentChapter={currentChapter}
         testament={testament}
         expandedBook={expandedBook}
         onToggleBook={(book) => setExpandedBook(book === expandedBook ? null : book)}
