@@ -49,8 +49,7 @@ function scanCandidates(
   );
 }
 
-/** Returns the ascending ids of the Chinese verses that contain every normalized keyword. */
-export async function findVerseIds(database: SqlExecutor, keywords: string[]): Promise<number[]> {
+async function findExactMatches(database: SqlExecutor, keywords: string[]): Promise<number[]> {
   const characters = keywords.join('');
   if (characters.length > 1) return scanCandidates(database, keywords, searchTextSql);
   return selectVerseIds(
@@ -60,9 +59,12 @@ export async function findVerseIds(database: SqlExecutor, keywords: string[]): P
   );
 }
 
-/** Like `findVerseIds`, but if nothing matches, matches again without the verses' punctuation. */
+/**
+ * Returns the ascending ids of the Chinese verses that contain every normalized keyword. If there
+ * are none, it matches again without the verses' punctuation.
+ */
 export async function searchVerseIds(database: SqlExecutor, keywords: string[]): Promise<number[]> {
-  const verseIds = await findVerseIds(database, keywords);
+  const verseIds = await findExactMatches(database, keywords);
   const canSpanPunctuation = keywords.some((keyword) => keyword.length > 1);
   if (verseIds.length > 0 || !canSpanPunctuation) return verseIds;
   return scanCandidates(database, keywords, unpunctuatedSearchTextSql);

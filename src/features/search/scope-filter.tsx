@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { ChipGroup } from '@/components/chip-group';
-import { OptionSheet } from '@/components/option-sheet';
+import { Sheet } from '@/components/sheet';
 import { maxContentWidth, spacing } from '@/constants/layout';
 import { countMatches } from '@/data/search/search-scope';
 import type { BookMatches, SearchScope } from '@/data/search/search-scope';
@@ -24,9 +24,13 @@ export function ScopeFilter({ matches, scope, onSelect }: ScopeFilterProps): Rea
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isBook = typeof scope === 'number';
 
-  const getLabel = (value: SearchScope): string => {
-    const name = typeof value === 'number' ? formatBook(value, 'short') : t(`scopes.${value}`);
-    return `${name} ${countMatches(matches, value)}`;
+  // A bare count after a book name would read as a chapter number.
+  const getBookLabel = (book: number, length?: 'short'): string =>
+    t('bookWithCount', { book: formatBook(book, length), count: countMatches(matches, book) });
+
+  const selectBook = (book: number): void => {
+    setIsSheetOpen(false);
+    onSelect(book);
   };
 
   return (
@@ -38,31 +42,27 @@ export function ScopeFilter({ matches, scope, onSelect }: ScopeFilterProps): Rea
         style={styles.scrollView}
         contentContainerStyle={styles.chips}
       >
-        <ChipGroup<SearchScope>
-          values={['all', ...testaments]}
-          selectedValue={scope}
-          getLabel={getLabel}
+        <ChipGroup
+          values={['all', ...testaments] as const}
+          selectedValue={isBook ? null : scope}
+          getLabel={(value) => `${t(`scopes.${value}`)} ${countMatches(matches, value)}`}
           onSelect={onSelect}
         />
         <Chip
-          label={isBook ? getLabel(scope) : t('scopes.book')}
+          label={isBook ? getBookLabel(scope, 'short') : t('scopes.book')}
           trailingIcon="chevron-down"
           isSelected={isBook}
           onPress={() => setIsSheetOpen(true)}
         />
       </ScrollView>
-      <OptionSheet<SearchScope>
-        isOpen={isSheetOpen}
-        title={t('chooseBook')}
-        options={matches.map(({ book, verseIds }) => ({
-          value: book,
-          title: formatBook(book),
-          description: t('verseCount', { count: verseIds.length }),
-        }))}
-        selectedValue={scope}
-        onSelect={onSelect}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      <Sheet isOpen={isSheetOpen} title={t('chooseBook')} onClose={() => setIsSheetOpen(false)}>
+        <ChipGroup
+          values={matches.map(({ book }) => book)}
+          selectedValue={isBook ? scope : null}
+          getLabel={getBookLabel}
+          onSelect={selectBook}
+        />
+      </Sheet>
     </>
   );
 }

@@ -60,7 +60,9 @@ export function SearchResults({
       ListHeaderComponent={
         <>
           {isValidReference(reference) && <ReferenceRow reference={reference} onOpen={onOpen} />}
-          {referenceError !== undefined && <Notice message={referenceError} />}
+          {results.length === 0 && referenceError !== undefined && (
+            <Notice message={referenceError} />
+          )}
         </>
       }
       onEndReached={onEndReached}
