@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ArtworkPreset } from '@/components/artwork/artwork';
 import { Button } from '@/components/button';
@@ -19,9 +19,13 @@ import { FontSizeSlider } from './font-size-slider';
 import { PresetPicker } from './preset-picker';
 import { VerseCard } from './verse-card';
 
+const minStackedLayoutHeight = 500;
+
 export function CardEditor({ texts, reference }: CardContent): ReactNode {
   const { t } = useTranslation('imageCard');
   const { sharing } = useServices();
+  const { width, height } = useWindowDimensions();
+  const isLandscapePhone = height < minStackedLayoutHeight && width > 1.5 * height;
   const exportRef = useRef<View>(null);
   const [preset, setPreset] = useState<ArtworkPreset>('dawn');
   const [fontSize, setFontSize] = useState(fontSizes.default);
@@ -48,14 +52,14 @@ export function CardEditor({ texts, reference }: CardContent): ReactNode {
   );
 
   return (
-    <>
+    <View style={[styles.container, isLandscapePhone && styles.row]}>
       <View aria-hidden style={styles.offscreen}>
         <View ref={exportRef} collapsable={false}>
           {renderCard(getExportScale())}
         </View>
       </View>
       <CardPreview>{renderCard}</CardPreview>
-      <ScreenFooter>
+      <ScreenFooter style={isLandscapePhone && styles.sideControls}>
         <PresetPicker selectedPreset={preset} onSelect={setPreset} />
         <FontSizeSlider
           fontSize={layout.fontSize}
@@ -64,11 +68,14 @@ export function CardEditor({ texts, reference }: CardContent): ReactNode {
         />
         <Button icon="share" label={t('share')} isBusy={isPending} onPress={() => shareCard()} />
       </ScreenFooter>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
+  row: { flexDirection: 'row' },
+  sideControls: { width: 380 },
   // Far enough that it stays out of view while the screen slides in.
   offscreen: { position: 'absolute', top: 0, left: -4 * cardSize.width },
 });

@@ -6,7 +6,7 @@ export const cardSize = { width: 1080, height: 1350 };
 export const fontSizes = { min: 30, default: 64, max: 96, step: 2 };
 
 /** The sky of a scene, less the room for the reference. */
-export const textArea = { width: 880, height: 700 };
+export const textArea = { width: 840, height: 700 };
 
 export interface CardText {
   language: TextLanguage;
