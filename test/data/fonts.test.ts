@@ -1,7 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-
-import { openSync } from 'fontkit';
 
 import { verseColumns } from '@/data/scripture/verse-queries';
 import type { Language } from '@/i18n/languages';
@@ -19,7 +18,7 @@ async function getBundledText(language: Language, style: BookNameStyle) {
     readFileSync(path.join(localeDirectory, name), 'utf8')
   );
   const content = await Promise.all(
-    ['devotionals', 'topicGroups', 'prophecyGroups'].map((table) =>
+    ['devotionals', 'topic_groups', 'prophecy_groups'].map((table) =>
       database.getAll(`SELECT * FROM ${table} WHERE language = ?`, [language])
     )
   );
@@ -30,10 +29,9 @@ async function getBundledText(language: Language, style: BookNameStyle) {
 }
 
 function findMissingCharacters(fontName: string, text: string) {
-  const font = openSync(path.join(fontDirectory, `${fontName}.ttf`));
-  const characters = new Set(
-    'characterSet' in font ? String.fromCodePoint(...font.characterSet) : ''
-  );
+  const scriptPath = require.resolve('./print-font-characters.mjs');
+  const fontPath = path.join(fontDirectory, `${fontName}.ttf`);
+  const characters = new Set(execFileSync(process.execPath, [scriptPath, fontPath]).toString());
   return [...new Set(text)].filter((character) => !characters.has(character));
 }
 
