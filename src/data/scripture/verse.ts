@@ -9,7 +9,12 @@ export interface Verse extends VerseReference {
   text: string;
 }
 
-export function getVerseRange({ book, chapter, verse, verseEnd }: Verse): VerseRange {
+export function getVerseRange({
+  book,
+  chapter,
+  verse,
+  verseEnd,
+}: Omit<Verse, 'title' | 'text'>): VerseRange {
   return { book, chapter, verseStart: verse, verseEnd };
 }
 

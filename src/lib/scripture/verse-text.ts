@@ -1,4 +1,4 @@
-export interface TextSegment {
+interface TextSegment {
   kind: 'scripture' | 'note';
   text: string;
 }
