@@ -1,6 +1,5 @@
 import { useRef } from 'react';
 import type { ReactNode } from 'react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, TextInput, ViewStyle } from 'react-native';
 
@@ -27,7 +26,6 @@ export function SearchField({
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
-  const [initialQuery] = useState(query);
 
   const clearQuery = (): void => {
     inputRef.current?.clear();
@@ -42,7 +40,7 @@ export function SearchField({
       label={placeholder}
       isLabelHidden
       placeholder={placeholder}
-      defaultValue={initialQuery}
+      text={query}
       autoFocus={autoFocus}
       autoCapitalize="none"
       enterKeyHint="search"

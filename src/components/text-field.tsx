@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 
 import { minTouchTarget, radii, spacing } from '@/constants/layout';
@@ -10,7 +11,9 @@ import type { IconName } from './icon';
 import { Text } from './text';
 
 // `value` and `maxLength` interrupt pinyin composition on iOS, so the input is uncontrolled.
-interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
+interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength' | 'defaultValue'> {
+  /** The initial text, then what `onChangeText` reports. To replace it, change the `key` too. */
+  text?: string;
   label: string;
   /** Leaves `label` to screen readers, where a heading or the placeholder names the field. */
   isLabelHidden?: boolean;
@@ -21,7 +24,19 @@ interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
   ref?: Ref<TextInput>;
 }
 
+/**
+ * React Native resets an input to `defaultValue` when its text attributes change (see
+ * `updateStateIfNeeded` in BaseTextInputShadowNode.h), so the result follows `text` only then.
+ */
+function useDefaultValue(text: string | undefined): string | undefined {
+  const styleKey = `${useTheme().colors.text} ${useWindowDimensions().fontScale}`;
+  const [snapshot, setSnapshot] = useState({ styleKey, text });
+  if (snapshot.styleKey !== styleKey) setSnapshot({ styleKey, text });
+  return snapshot.text;
+}
+
 export function TextField({
+  text,
   label,
   isLabelHidden,
   error,
@@ -32,6 +47,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const { colors, colorScheme } = useTheme();
+  const defaultValue = useDefaultValue(text);
   const borderColor = error === undefined ? colors.border : colors.error;
 
   return (
@@ -45,6 +61,7 @@ export function TextField({
         {icon && <Icon name={icon} size={18} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          defaultValue={defaultValue}
           keyboardAppearance={colorScheme}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}

@@ -30,7 +30,7 @@ export interface Autosave {
   status: AutosaveStatus;
   /** The input's `key`. It changes only when the text is changed from outside the input. */
   inputKey: string;
-  inputProps: { defaultValue: string; onChangeText: (text: string) => void };
+  inputProps: { text: string; onChangeText: (text: string) => void };
   /** Writes any unsaved edit immediately. Resolves to false if the write fails. */
   saveDraft: () => Promise<boolean>;
   /** Drops any unsaved edit. Await it before deleting or reverting the record. */
@@ -68,7 +68,7 @@ export function useAutosave({ table, fieldKey, storedText, writeText }: Autosave
   // A covered screen ignores the draft, or its input would remount on another editor's keystrokes.
   const isFocused = useIsFocused();
   const draft = useStore(store.drafts, (drafts) => (isFocused ? drafts[key] : undefined));
-  const { text, revision, defaultValue, setTypedText } = useInputText(storedText, draft?.text);
+  const { text, revision, setTypedText } = useInputText(storedText, draft?.text);
 
   useFocusEffect(useCallback(() => () => void saveOrShowFailure(store, key), [store, key]));
 
@@ -85,7 +85,7 @@ export function useAutosave({ table, fieldKey, storedText, writeText }: Autosave
     text,
     status: getStatus(draft, text),
     inputKey: `${key} ${revision}`,
-    inputProps: { defaultValue, onChangeText },
+    inputProps: { text, onChangeText },
     saveDraft: () => store.saveDraft(key),
     discardDraft: () => store.discardDraft(key),
   };

@@ -20,15 +20,15 @@ function renderEditedInputText() {
 test('an unsaved draft is the initial text', () => {
   const { result } = renderInputText({ storedText: 'stored', draftText: 'unsaved' });
 
-  expect(result.current).toMatchObject({ text: 'unsaved', defaultValue: 'unsaved' });
+  expect(result.current).toMatchObject({ text: 'unsaved' });
 });
 
-test('saving the typed text changes neither revision nor defaultValue', () => {
+test('saving the typed text does not change the revision', () => {
   const { result, rerender } = renderEditedInputText();
 
   rerender({ storedText: 'typed' });
 
-  expect(result.current).toMatchObject({ text: 'typed', revision: 0, defaultValue: 'stored' });
+  expect(result.current).toMatchObject({ text: 'typed', revision: 0 });
 });
 
 test('a storedText that lags behind the save does not replace the typed text', () => {
@@ -44,7 +44,7 @@ test('a change of storedText reloads an input that has no draft', () => {
 
   rerender({ storedText: 'imported' });
 
-  expect(result.current).toMatchObject({ text: 'imported', revision: 1, defaultValue: 'imported' });
+  expect(result.current).toMatchObject({ text: 'imported', revision: 1 });
 });
 
 test('a change of storedText does not replace an unsaved edit', () => {
@@ -60,5 +60,5 @@ test('a draft from another editor reloads the input', () => {
 
   rerender({ storedText: 'stored', draftText: 'unsaved' });
 
-  expect(result.current).toMatchObject({ revision: 1, defaultValue: 'unsaved' });
+  expect(result.current).toMatchObject({ text: 'unsaved', revision: 1 });
 });

@@ -1,14 +1,10 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-
-import { useTheme } from '@/contexts/theme-context';
 
 interface InputText {
   /** The text that the input shows. */
   text: string;
-  /** Changes when the input must be remounted with `defaultValue`. */
+  /** Changes when the input must be remounted with `text`. */
   revision: number;
-  defaultValue: string;
   setTypedText: (text: string) => void;
 }
 
@@ -17,10 +13,7 @@ interface InputText {
  * applies only when it changes, because a query can lag behind the write that removed the draft.
  */
 export function useInputText(storedText: string, draftText: string | undefined): InputText {
-  const [input, setInput] = useState(() => {
-    const text = draftText ?? storedText;
-    return { text, revision: 0, defaultValue: text };
-  });
+  const [input, setInput] = useState({ text: draftText ?? storedText, revision: 0 });
   const [previousStoredText, setPreviousStoredText] = useState(storedText);
 
   const hasStoredTextChanged = storedText !== previousStoredText;
@@ -28,16 +21,7 @@ export function useInputText(storedText: string, draftText: string | undefined):
 
   const latestText = draftText ?? (hasStoredTextChanged ? storedText : input.text);
   if (latestText !== input.text) {
-    setInput({ text: latestText, revision: input.revision + 1, defaultValue: latestText });
-  }
-
-  // React Native resets an input to `defaultValue` when its text attributes change (see
-  // `updateStateIfNeeded` in BaseTextInputShadowNode.h), so `defaultValue` must be current then.
-  const styleKey = `${useTheme().colors.text} ${useWindowDimensions().fontScale}`;
-  const [previousStyleKey, setPreviousStyleKey] = useState(styleKey);
-  if (styleKey !== previousStyleKey) {
-    setPreviousStyleKey(styleKey);
-    setInput((current) => ({ ...current, defaultValue: current.text }));
+    setInput({ text: latestText, revision: input.revision + 1 });
   }
 
   return { ...input, setTypedText: (text) => setInput((current) => ({ ...current, text })) };

@@ -10,15 +10,15 @@ interface DraftTextFieldProps extends ComponentProps<typeof TextField> {
 
 /** An uncontrolled field whose `text` is held by the form. */
 export function DraftTextField({ text, onChangeText, ...props }: DraftTextFieldProps): ReactNode {
-  const { revision, defaultValue, setTypedText } = useInputText(text, undefined);
+  const input = useInputText(text, undefined);
   return (
     <TextField
-      key={revision}
+      key={input.revision}
       {...props}
-      defaultValue={defaultValue}
+      text={input.text}
       enterKeyHint="done"
       onChangeText={(typedText) => {
-        setTypedText(typedText);
+        input.setTypedText(typedText);
         onChangeText(typedText);
       }}
     />

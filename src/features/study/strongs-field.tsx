@@ -41,7 +41,7 @@ export function StrongsField({ initialText, onSubmit }: StrongsFieldProps): Reac
       label={t('dictionary.field')}
       isLabelHidden
       placeholder={t('dictionary.placeholder')}
-      defaultValue={initialText}
+      text={text}
       error={error}
       autoCapitalize="characters"
       autoCorrect={false}
