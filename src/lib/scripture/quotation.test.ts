@@ -9,6 +9,7 @@ describe('createQuotation', () => {
     ['ends an unfinished Chinese sentence', '甲，乙；', '甲，乙。'],
     ['keeps a question mark', '甲？', '甲？'],
     ['ends an unfinished English sentence', '“One, two;', 'One, two.'],
+    ['capitalizes a partial English sentence', 'one, two.', 'One, two.'],
     ['keeps apostrophes', 'Don’t take Moses’ rod.’”', 'Don’t take Moses’ rod.'],
     ['keeps matched English marks', 'He said, ‘Don’t go.’”', 'He said, ‘Don’t go.’'],
   ])('%s', (_, text, expected) => {

@@ -29,11 +29,12 @@ function removeUnmatchedMarks(text: string): string {
 
 /**
  * Makes Chinese or English `text` read well outside its chapter: removes translators' notes and
- * unmatched marks, and ends an unfinished sentence with a full stop.
+ * unmatched marks, and gives a partial sentence a capital letter and a full stop.
  */
 export function createQuotation(text: string): string {
   return removeUnmatchedMarks(removeTranslatorNotes(text).replace(unclosedNotePattern, ''))
     .trim()
     .replace(/[，；：、―─－]+$/, '。')
-    .replace(/[,;:—]+(?=[’”]*$)/, '.');
+    .replace(/[,;:—]+(?=[’”]*$)/, '.')
+    .replace(/^[“‘(]*[a-z]/, (start) => start.toUpperCase());
 }
