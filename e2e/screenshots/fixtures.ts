@@ -8,13 +8,24 @@ const animationDurationMs = 600;
 export const test = baseTest.extend({
   insets: [{ top: 47, bottom: 34 }, { option: true }],
   theme: [null, { option: true }],
+  /** Stricter than a phone: the browser ignores `maxFontSizeMultiplier` and reports no scale. */
+  textScale: [1, { option: true }],
 
   /** Translates a key into the project's language. */
   t: ({ locale }, runTest) => runTest(i18n.getFixedT(selectLanguage([locale]))),
 
-  page: async ({ page, insets, theme, t }, runTest) => {
+  page: async ({ page, insets, theme, textScale, t }, runTest) => {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.addInitScript((scale) => {
+      const styleSheet = new CSSStyleSheet();
+      // Icons are glyphs that do not scale on a phone.
+      styleSheet.replaceSync(
+        `html { text-size-adjust: ${scale * 100}% !important }
+         [style*='font-family: feather'] { text-size-adjust: 100% }`
+      );
+      document.adoptedStyleSheets = [styleSheet];
+    }, textScale);
     if (theme) {
       await openApp(page, '/settings');
       await page.getByRole('radio', { name: t(`themes.${theme}`) }).click();

@@ -4,7 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-export interface TextFile {
+interface TextFile {
   name: string;
   mimeType: string;
   text: string;

@@ -12,7 +12,7 @@ import { openRecordsDatabase } from './records-database';
 
 export const sampleRecords = parseBackup(JSON.stringify(versionOneBackup)).records;
 
-export const emptyRecords = {
+const emptyRecords = {
   journal: [],
   highlights: [],
   favorites: [],

@@ -128,7 +128,7 @@ export function DunesScene(): ReactNode {
 // Multiples of irrational numbers, modulo 1, are evenly spread without forming a grid.
 const stars = Array.from({ length: 130 }, (_, index) => ({
   x: -600 + ((index * Math.SQRT2) % 1) * 1590,
-  y: 335 - ((index * index * Math.LN2) % 1) ** 3 * 620,
+  y: 305 - ((index * index * Math.LN2) % 1) ** 3 * 620,
 }));
 
 const starsPath = stars.map(({ x, y }) => `M${x.toFixed(0)} ${y.toFixed(0)}h0.1`).join('');

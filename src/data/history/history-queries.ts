@@ -11,7 +11,7 @@ export function getHistory(database: SqlExecutor): Promise<HistoryItem[]> {
 }
 
 /** Deletes all but the newest `maxHistoryItems` items. */
-export function trimHistory(database: SqlExecutor): Promise<void> {
+function trimHistory(database: SqlExecutor): Promise<void> {
   return database.run(
     `DELETE FROM history WHERE id NOT IN (SELECT id FROM history ${newestFirst} LIMIT ?)`,
     [maxHistoryItems]
