@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { installEnglish } from './english-text';
 import { openApp, test } from './fixtures';
-import { dragFontSize, getVerseRow } from './reader';
+import { dragFontSize, getVerseRow, waitForSheet } from './reader';
 
 const psalm119 = '/bible?book=19&chapter=119';
 
@@ -102,9 +102,9 @@ test('the last verse scrolls clear of the action bar when it is selected', async
   await getVerseRow(page, 6).click();
 
   const barHeading = page.getByRole('heading', { name: '诗篇 23:6' });
-  await barHeading.hover();
+  await waitForSheet(page);
   await expect(async () => {
     const row = await getVerseRow(page, 6).boundingBox();
     expect(row.y + row.height).toBeLessThan((await barHeading.boundingBox()).y - 30);
-  }).toPass();
+  }).toPass({ timeout: 15_000 });
 });

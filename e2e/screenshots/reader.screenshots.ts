@@ -1,6 +1,6 @@
 import { installEnglish } from '../english-text';
 import { openApp, setConditions } from '../fixtures';
-import { dragFontSize, getVerseRow } from '../reader';
+import { dragFontSize, getVerseRow, waitForSheet } from '../reader';
 import { test } from './fixtures';
 
 const psalm23 = '/bible?book=19&chapter=23';
@@ -41,7 +41,7 @@ test('jumps and history', async ({ page, captureScreen }) => {
   await pressButton(page, /^目录/);
   await captureScreen('reader-contents');
   await page.getByLabel('经文出处').fill('约3:16');
-  await page.keyboard.press('Enter');
+  await pressButton(page, '约翰福音 3:16');
   await captureScreen('reader-jump');
   await pressButton(page, /^目录/);
   await pressButton(page, '阅读历史');
@@ -58,6 +58,7 @@ test('jumps and history', async ({ page, captureScreen }) => {
 test('text features and failures', async ({ page, captureScreen }) => {
   await openApp(page, '/bible?book=19&chapter=8&verse=7');
   await getVerseRow(page, 5).click();
+  await waitForSheet(page);
   await pressButton(page, '收藏');
   await captureScreen('reader-merged-verses');
   await page.keyboard.press('Escape');

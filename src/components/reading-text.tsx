@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { serifFonts } from '@/constants/fonts';
 import { useLocale } from '@/contexts/locale-context';
+import { lineSpacingRange } from '@/data/reading/reading-state';
 import { useReadingState } from '@/data/reading/reading-store';
 import { scriptLanguages } from '@/i18n/languages';
 
@@ -22,6 +23,11 @@ interface ReadingTextProps extends Omit<TextProps, 'variant'> {
 
 const minFontSize = 13;
 
+/** Latin letters fill less of a line than Chinese characters, so they need less leading. */
+function getLatinLineSpacing(lineSpacing: number): number {
+  return lineSpacingRange.min + (lineSpacing - lineSpacingRange.min) * 0.6;
+}
+
 /** Long text, in the size and line spacing of the reading settings. */
 export function ReadingText({
   font = 'scripture',
@@ -35,7 +41,8 @@ export function ReadingText({
   const lineSpacing = useReadingState((state) => state.lineSpacing);
 
   const fontSize = Math.max(minFontSize, Math.round(baseFontSize * scale));
-  const lineHeight = isInline ? undefined : Math.round(fontSize * lineSpacing);
+  const fontLineSpacing = font === 'latin' ? getLatinLineSpacing(lineSpacing) : lineSpacing;
+  const lineHeight = isInline ? undefined : Math.round(fontSize * fontLineSpacing);
   const fontFamilies = {
     scripture: serifFonts[scriptLanguages[script]].regular,
     content: serifFonts[language].regular,

@@ -41,7 +41,7 @@ test('selecting renders only the rows that change', async () => {
 test('Android Back clears the selection', async () => {
   await pressVerses(2);
 
-  act(() => services.system.pressBackButton());
+  await act(async () => services.system.pressBackButton());
 
   expect(getSelectedVerses()).toEqual([]);
 });
@@ -103,6 +103,14 @@ test.each([
   await pressControl(label);
 
   expect(services.sharing[method]).toHaveBeenCalledWith(sharedText);
+});
+
+test('Listen plays the chapter of the selection', async () => {
+  await pressVerses(4);
+
+  await pressControl('聆听');
+
+  expect(services.audioPlayer.track.source.uri).toBe('https://audio.test/19/23.mp3');
 });
 
 test('a failed share is reported', async () => {

@@ -1,10 +1,10 @@
-import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { palettes } from '@/constants/colors';
 
+import { createSegment, saveTestPlan } from '../support/plans';
 import { getChapterHeading, getVerseRow } from '../support/reader';
 import {
   advanceTime,
@@ -72,6 +72,19 @@ test("a translators' note is smaller than the verse and in the secondary colour"
   expect(note).toHaveStyle({ fontSize: 14, color: palettes.light.textSecondary });
 });
 
+test("a plan's passage has its bounds drawn, and the verses outside it are dimmed", async () => {
+  const services = await createTestServices();
+  const segments = [createSegment([19, 23, 2], [19, 23, 4])];
+  const plan = await saveTestPlan(services.recordsDatabase, { segments, days: 1 });
+
+  await renderApp(services, `/passage?planId=${plan.id}&dayIndex=0&passageIndex=0`);
+
+  const getVerseText = (verse) => within(getVerseRow(verse)).getByTestId('verse-text');
+  expect(screen.getByTestId('chapter-list')).toHaveTextContent(/从这里开始2.*到这里结束5/);
+  expect(getVerseText(4)).toHaveStyle({ color: palettes.light.text });
+  expect(getVerseText(5)).toHaveStyle({ color: palettes.light.textSecondary });
+});
+
 test('the next chapter after Malachi 4 is Matthew 1', async () => {
   await renderApp(await createTestServices(), '/bible?book=39&chapter=4');
 
@@ -109,6 +122,15 @@ test('no chapter follows Revelation 22', async () => {
 
   expect(getChapterHeading('启示录 22')).toBeVisible();
   expect(screen.queryByLabelText(/^下一章/)).toBeNull();
+});
+
+test('a long book name is abbreviated on a narrow phone', async () => {
+  setWindowSize(320, 568);
+
+  await renderApp(await createTestServices(), '/bible?book=53&chapter=2');
+
+  expect(screen.getByLabelText('目录：帖撒罗尼迦后书 2')).toHaveTextContent(/帖后 2/);
+  expect(screen.getByLabelText('下一章：帖撒罗尼迦后书 3')).toHaveTextContent(/帖后 3/);
 });
 
 test('a tablet opens a chapter from the index beside the text', async () => {

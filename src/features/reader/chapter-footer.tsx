@@ -9,7 +9,9 @@ import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import { getNextChapter, getPreviousChapter } from '@/lib/scripture/reference';
 import type { ChapterReference } from '@/lib/scripture/reference';
 
+import { useTextPaneWidth } from './reader-layout';
 import { useChapterQueries } from './use-chapter-content';
+import { useFittedChapterLabel } from './use-fitted-chapter-label';
 
 interface ChapterLinkProps {
   direction: 'previous' | 'next';
@@ -23,14 +25,20 @@ interface ChapterFooterProps extends Omit<ChapterLinkProps, 'direction'> {
   bottomInset: number;
 }
 
+const labelFontSize = 14;
+/** The screen margin, the padding of a chip and its icon. */
+const reservedWidth = 76;
+
 function ChapterLink({ direction, reference, onOpenChapter }: ChapterLinkProps): ReactNode {
   const { t } = useTranslation('reader');
   const chapter = useReferenceFormatter().formatChapter(reference);
+  const maxLabelWidth = useTextPaneWidth() / 2 - reservedWidth;
+  const label = useFittedChapterLabel(reference, labelFontSize, maxLabelWidth);
   // Preloads the chapter, so that a tap or a swipe does not wait for the databases.
   useChapterQueries(reference);
 
   const chipProps = {
-    label: chapter,
+    label,
     'aria-label': t(`footer.${direction}`, { chapter }),
     onPress: () => onOpenChapter(reference),
   };

@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useCallback } from 'react';
+import type { ReactNode } from 'react';
 
 import { hasNoteMarker } from '@/data/annotations/chapter-annotations';
 import { hasOverlap } from '@/data/annotations/range-rules';
@@ -30,35 +32,43 @@ interface ChapterListProps extends ChapterContent {
 }
 
 // VerseRow receives primitives and stable references only, so an unchanged row does not render.
-function renderRow(row: AlignedVerse, props: ChapterListProps): ReactElement {
-  const { location, annotations, selectedRange, planPassage } = props;
-  const range = getVerseRange(row);
-  const coversRow = (other: VerseRange | null): boolean =>
-    other !== null && hasOverlap(other, range);
-  const isInPassage = planPassage !== null && coversRow(planPassage);
+function useRowRenderer(props: ChapterListProps): ListRenderItem<AlignedVerse> {
+  const { annotations, mode, selectedRange, planPassage, onPressVerse, onOpenNotes } = props;
+  const { markedRange } = props.location;
 
-  return (
-    <>
-      {isInPassage && row.verse <= planPassage.verseStart && <PassageBoundary edge="start" />}
-      <VerseRow
-        row={row}
-        mode={props.mode}
-        highlightColor={annotations.highlights.find(coversRow)?.color ?? null}
-        isFavorite={annotations.favorites.some(coversRow)}
-        hasNotes={hasNoteMarker(annotations.notes, range)}
-        isSelected={coversRow(selectedRange)}
-        isMarked={coversRow(location.markedRange)}
-        isDimmed={planPassage !== null && !isInPassage}
-        onSelect={props.onPressVerse}
-        onOpenNotes={props.onOpenNotes}
-      />
-      {isInPassage && row.verseEnd >= planPassage.verseEnd && <PassageBoundary edge="end" />}
-    </>
+  return useCallback(
+    ({ item: row }) => {
+      const range = getVerseRange(row);
+      const coversRow = (other: VerseRange | null): boolean =>
+        other !== null && hasOverlap(other, range);
+      const isInPassage = planPassage !== null && coversRow(planPassage);
+
+      return (
+        <>
+          {isInPassage && row.verse <= planPassage.verseStart && <PassageBoundary edge="start" />}
+          <VerseRow
+            row={row}
+            mode={mode}
+            highlightColor={annotations.highlights.find(coversRow)?.color ?? null}
+            isFavorite={annotations.favorites.some(coversRow)}
+            hasNotes={hasNoteMarker(annotations.notes, range)}
+            isSelected={coversRow(selectedRange)}
+            isMarked={coversRow(markedRange)}
+            isDimmed={planPassage !== null && !isInPassage}
+            onSelect={onPressVerse}
+            onOpenNotes={onOpenNotes}
+          />
+          {isInPassage && row.verseEnd >= planPassage.verseEnd && <PassageBoundary edge="end" />}
+        </>
+      );
+    },
+    [annotations, mode, selectedRange, markedRange, planPassage, onPressVerse, onOpenNotes]
   );
 }
 
 export function ChapterList(props: ChapterListProps): ReactNode {
   const { location, rows, mode } = props;
+  const renderRow = useRowRenderer(props);
   // As extraData, this makes FlashList measure the rows in the commit that resizes their text.
   const textMetrics = useReadingState(({ fontSize, lineSpacing }) => `${fontSize} ${lineSpacing}`);
 
@@ -69,7 +79,7 @@ export function ChapterList(props: ChapterListProps): ReactNode {
       data={rows}
       extraData={textMetrics}
       keyExtractor={(row) => String(row.verse)}
-      renderItem={({ item }) => renderRow(item, props)}
+      renderItem={renderRow}
       ListHeaderComponent={
         <ChapterHeading
           reference={location.position}

@@ -45,7 +45,7 @@ export function ChapterView({
 
   useEffect(() => updateReadingState({ lastPosition: position }), [updateReadingState, position]);
 
-  const { listProps, cancelRestore, revealRow } = useScrollAnchor(
+  const { listProps, handleTouch, revealRow } = useScrollAnchor(
     findRowIndex(position.verse),
     ({ book, chapter, verse, chinese }) => {
       if (chinese) updateReadingState({ lastPosition: { book, chapter, verse } });
@@ -59,10 +59,10 @@ export function ChapterView({
 
   const handleVersePress = useCallback(
     (range: VerseRange) => {
-      cancelRestore();
+      handleTouch();
       toggleVerse(range);
     },
-    [cancelRestore, toggleVerse]
+    [handleTouch, toggleVerse]
   );
 
   return (

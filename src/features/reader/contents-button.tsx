@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
@@ -11,33 +11,26 @@ import { useTheme } from '@/contexts/theme-context';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import type { ChapterReference } from '@/lib/scripture/reference';
 
+import { useFittedChapterLabel } from './use-fitted-chapter-label';
+
 interface ContentsButtonProps {
   reference: ChapterReference;
   /** The book name is abbreviated if the button would exceed this width. */
   maxWidth: number;
 }
 
-const maxFontScale = 1.4;
+const labelFontSize = 16;
 const paddingAndIconWidth = 46;
-const characterWidths = { ascii: 8.5, chinese: 16 };
-
-function estimateLabelWidth(label: string): number {
-  const chineseCount = label.replace(/[ -~]/g, '').length;
-  const asciiCount = label.length - chineseCount;
-  return chineseCount * characterWidths.chinese + asciiCount * characterWidths.ascii;
-}
 
 export function ContentsButton({ reference, maxWidth }: ContentsButtonProps): ReactNode {
   const { t } = useTranslation('reader');
   const { colors } = useTheme();
   const { formatChapter } = useReferenceFormatter();
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
-  const fullLabel = formatChapter(reference);
-  const fullWidth = estimateLabelWidth(fullLabel) * fontScale + paddingAndIconWidth;
+  const label = useFittedChapterLabel(reference, labelFontSize, maxWidth - paddingAndIconWidth);
 
   return (
     <Touchable
-      aria-label={t('header.contents', { chapter: fullLabel })}
+      aria-label={t('header.contents', { chapter: formatChapter(reference) })}
       style={styles.target}
       onPress={() => router.push('/contents')}
     >
@@ -47,10 +40,10 @@ export function ContentsButton({ reference, maxWidth }: ContentsButtonProps): Re
           color="primary"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={maxFontScale}
+          maxFontSizeMultiplier={1.4}
           style={styles.label}
         >
-          {fullWidth <= maxWidth ? fullLabel : formatChapter(reference, 'short')}
+          {label}
         </Text>
         <Icon name="chevron-down" size={16} color="primary" />
       </View>

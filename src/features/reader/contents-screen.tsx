@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,11 +11,21 @@ import { useReadingState } from '@/data/reading/reading-store';
 
 import { openBibleTab } from './reader-navigation';
 import { createReaderLink } from './reader-target';
+import type { ReaderLink } from './reader-target';
+import { useChapterQueries } from './use-chapter-content';
 
 export function ContentsScreen(): ReactNode {
   const { t } = useTranslation('reader');
   // Read once: a selection changes the position while this screen is still sliding away.
   const [currentChapter] = useState(() => useReadingState.getState().lastPosition);
+  const [selectedLink, setSelectedLink] = useState<ReaderLink | null>(null);
+  const chapterQueries = useChapterQueries(selectedLink ?? currentChapter);
+  const isLoading = chapterQueries.some((query) => query.isPending);
+
+  // Closing before the chapter has loaded would reveal the previous chapter for a few frames.
+  useEffect(() => {
+    if (selectedLink && !isLoading) openBibleTab(selectedLink);
+  }, [selectedLink, isLoading]);
 
   return (
     <Screen>
@@ -28,7 +38,7 @@ export function ContentsScreen(): ReactNode {
       </StackHeader>
       <ReferencePicker
         currentChapter={currentChapter}
-        onSelect={(range, unit) => openBibleTab(createReaderLink(range, unit))}
+        onSelect={(range, unit) => setSelectedLink(createReaderLink(range, unit))}
       />
     </Screen>
   );

@@ -86,6 +86,14 @@ test('the anchor survives a layout in which its row cannot reach the top', () =>
   expect(list.offset).toBe(85 * 50);
 });
 
+test('a touch anchors the top row if the initial row could not reach the top', () => {
+  const list = new FakeList(98);
+
+  list.anchor.handleTouch();
+
+  expect(list.anchor.rowIndex).toBe(90);
+});
+
 test('a reflowed row is shown from its first line', () => {
   const list = new FakeList(0);
   list.scrollAsUser(1025);

@@ -72,8 +72,10 @@ export class ScrollAnchor {
     if (this.isRestoring) this.list.scrollToOffset(this.anchorOffset);
   }
 
-  cancelRestore(): void {
+  /** Anchors what the user sees, so that a row which could not reach the top does not move later. */
+  handleTouch(): void {
     this.isRestoring = false;
+    this.moveAnchor(this.scrollOffset);
   }
 
   private moveAnchor(offset: number): void {

@@ -11,7 +11,7 @@ type VerseList = FlashListRef<AlignedVerse>;
 
 export interface ScrollControls {
   listProps: Partial<FlashListProps<AlignedVerse>> & { ref: Ref<VerseList> };
-  cancelRestore: () => void;
+  handleTouch: () => void;
   /** Scrolls the row clear of the bottom `obscuredHeight` points of the list. */
   revealRow: (index: number, obscuredHeight: number) => void;
 }
@@ -34,6 +34,7 @@ function createScrollControls(
 ): ScrollControls {
   let list: VerseList | null = null;
   let needsAllRows = initialIndex > 0;
+  let reportedIndex = initialIndex;
   const anchor = new ScrollAnchor(
     {
       getRowBounds: (index) => list && getRowBounds(list, index),
@@ -57,17 +58,17 @@ function createScrollControls(
         needsAllRows = false;
       },
       onContentSizeChange: () => anchor.retryRestore(),
-      onScrollBeginDrag: () => anchor.cancelRestore(),
+      onScrollBeginDrag: () => anchor.handleTouch(),
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        const previousIndex = anchor.rowIndex;
         const maxOffset = Math.max(0, contentSize.height - layoutMeasurement.height);
         anchor.handleScroll(contentOffset.y, maxOffset);
 
         const topRow = list?.props.data?.[anchor.rowIndex];
-        if (topRow && anchor.rowIndex !== previousIndex) onTopRowChange(topRow);
+        if (topRow && anchor.rowIndex !== reportedIndex) onTopRowChange(topRow);
+        reportedIndex = anchor.rowIndex;
       },
     },
-    cancelRestore: () => anchor.cancelRestore(),
+    handleTouch: () => anchor.handleTouch(),
     revealRow(index, obscuredHeight) {
       const bounds = list && getRowBounds(list, index);
       if (!list || !bounds) return;

@@ -116,5 +116,5 @@ export function VerseContent(props: VerseContentProps): ReactNode {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'baseline', columnGap, paddingBottom: spacing.xs },
   column: { flex: 1 },
-  interleaved: { paddingBottom: spacing.xs },
+  interleaved: { gap: 2, paddingBottom: spacing.xs },
 });

@@ -25,6 +25,9 @@ interface VerseRowProps extends VerseContentProps {
   onOpenNotes: (range: VerseRange) => void;
 }
 
+/** Without a delay, the touch that starts each scroll would dim a verse. */
+const pressDelayMs = 120;
+
 function getRowLabel(props: VerseContentProps, t: TFunction<['reader', 'notes']>): string {
   const { row, mode, highlightColor, isFavorite } = props;
   const texts = [
@@ -63,6 +66,7 @@ export const VerseRow = memo(function VerseRow({
         <Touchable
           aria-label={getRowLabel(contentProps, t)}
           aria-selected={isSelected}
+          unstable_pressDelay={pressDelayMs}
           style={styles.content}
           onPress={() => onSelect(range)}
         >
