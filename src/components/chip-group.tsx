@@ -11,6 +11,7 @@ interface ChipGroupProps<Value> {
   values: readonly Value[];
   selectedValue: Value | null;
   getLabel: (value: Value) => string;
+  getAccessibilityLabel?: (value: Value) => string;
   onSelect: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
   chipStyle?: StyleProp<ViewStyle>;
@@ -21,6 +22,7 @@ export function ChipGroup<Value extends string | number>({
   values,
   selectedValue,
   getLabel,
+  getAccessibilityLabel,
   onSelect,
   style,
   chipStyle,
@@ -32,6 +34,7 @@ export function ChipGroup<Value extends string | number>({
           key={value}
           role="radio"
           label={getLabel(value)}
+          aria-label={getAccessibilityLabel?.(value)}
           isSelected={value === selectedValue}
           style={chipStyle}
           onPress={() => {

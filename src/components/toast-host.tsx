@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
@@ -13,6 +14,9 @@ import { Notice } from './notice';
 
 // Clears the tab bar and a screen's footer button.
 const bottomOffset = 76;
+
+// The library's own animation ignores Reduce Motion, so the message animates itself.
+const animationConfig = { type: 'timing', duration: 0 } as const;
 
 function ToastMessage({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactNode {
   const { message, tone, action } = props;
@@ -30,14 +34,14 @@ function ToastMessage({ props, isVisible, hide }: ToastConfigParams<ToastContent
   };
 
   return (
-    <View style={styles.toast}>
+    <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
       <Notice
         message={message}
         icon={tone === 'error' ? 'alert-circle' : 'check-circle'}
         tone={tone === 'error' ? 'error' : 'primary'}
         action={action && { label: action.label, onPress: runAction }}
       />
-    </View>
+    </Animated.View>
   );
 }
 
@@ -49,6 +53,7 @@ export function ToastHost(): ReactNode {
     <Toast
       config={toastConfig}
       type="message"
+      animationConfig={animationConfig}
       position="bottom"
       bottomOffset={insets.bottom + bottomOffset}
     />

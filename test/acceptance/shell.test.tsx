@@ -51,3 +51,19 @@ test('an unknown link offers the way back to Today', async () => {
 
   expect(screen).toHavePathname('/');
 });
+
+test('Retry recovers from a render error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const services = await createTestServices();
+  services.DateTimePicker = () => {
+    throw new Error('injected failure');
+  };
+  await renderApp(services, '/settings');
+  await pressControl(/每日提醒/);
+  expect(screen.getByText('这个页面出了问题')).toBeVisible();
+
+  await pressControl('重试');
+
+  expect(screen.queryByText('这个页面出了问题')).toBeNull();
+  consoleError.mockRestore();
+});

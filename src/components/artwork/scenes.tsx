@@ -125,11 +125,12 @@ export function DunesScene(): ReactNode {
   );
 }
 
-// Multiples of irrational numbers, modulo 1, are evenly spread without forming a grid.
-const stars = Array.from({ length: 130 }, (_, index) => ({
+// Multiples of irrational numbers, modulo 1, are evenly spread without forming a grid. A star in
+// the text area would read as punctuation.
+const stars = Array.from({ length: 420 }, (_, index) => ({
   x: -600 + ((index * Math.SQRT2) % 1) * 1590,
-  y: 305 - ((index * index * Math.LN2) % 1) ** 3 * 620,
-}));
+  y: 305 - ((index * index * Math.PI) % 1) ** 1.4 * 600,
+})).filter(({ x, y }) => x < 18 || x > 372 || y > 235);
 
 const starsPath = stars.map(({ x, y }) => `M${x.toFixed(0)} ${y.toFixed(0)}h0.1`).join('');
 
