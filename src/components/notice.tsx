@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { minTouchTarget, radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/contexts/theme-context';
@@ -17,7 +17,9 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** An inline message, with an optional action beside it. */
+const minInlineActionWidth = 300;
+
+/** An inline message with an optional action, which moves below it at large font sizes. */
 export function Notice({
   message,
   icon = 'info',
@@ -25,19 +27,24 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < minInlineActionWidth;
+
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }]}>
       <Icon name={icon} size={18} color={tone} />
-      <Text variant="control" aria-live="polite" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="control" color={tone} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={[styles.content, isStacked && styles.stackedContent]}>
+        <Text variant="control" aria-live="polite" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="control" color={tone} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -50,10 +57,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  stackedContent: { flexDirection: 'column', alignItems: 'flex-start' },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 },
   action: {
     minWidth: minTouchTarget,
-    maxWidth: '40%',
     minHeight: minTouchTarget,
     justifyContent: 'center',
   },

@@ -1,8 +1,10 @@
+import { useScrollToTop } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use } from 'react';
+import { use, useRef } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScrollViewProps, ViewProps } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -38,8 +40,12 @@ export function ScreenColumn({ style, ...props }: ViewProps): ReactNode {
 
 /** The scrolling column of a screen. It keeps the focused field above the keyboard. */
 export function ScreenScrollView({ children, ...props }: ScrollViewProps): ReactNode {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollViewRef);
+
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       bottomOffset={48}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

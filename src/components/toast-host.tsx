@@ -1,19 +1,20 @@
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
 
 import { overlayColors } from '@/constants/colors';
-import { radii } from '@/constants/layout';
+import { radii, spacing } from '@/constants/layout';
 import type { ToastContent } from '@/lib/toast';
 
 import { Notice } from './notice';
 
-// Clears the tab bar and a screen's footer button.
-const bottomOffset = 76;
+// The tab bar, or a screen's footer button.
+const bottomBarHeight = 68;
 
 // The library's own animation ignores Reduce Motion, so the message animates itself.
 const animationConfig = { type: 'timing', duration: 0 } as const;
@@ -49,18 +50,26 @@ const toastConfig: ToastConfig = { message: (params) => <ToastMessage {...params
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottom = Math.max(keyboardHeight, insets.bottom + bottomBarHeight);
+
   return (
-    <Toast
-      config={toastConfig}
-      type="message"
-      animationConfig={animationConfig}
-      position="bottom"
-      bottomOffset={insets.bottom + bottomOffset}
-    />
+    <View style={[styles.host, { bottom }]}>
+      <Toast
+        config={toastConfig}
+        type="message"
+        position="bottom"
+        bottomOffset={spacing.sm}
+        avoidKeyboard={false}
+        animationConfig={animationConfig}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     width: '90%',
     maxWidth: 480,

@@ -21,17 +21,25 @@ export interface ReferenceFormatter {
 
 /** Book names follow `script`. The English interface adds the English name: 约翰福音 John 3:16. */
 export function createReferenceFormatter(language: Language, script: Script): ReferenceFormatter {
-  const style: BookNameStyle = language === 'en' ? 'english' : script;
-  const getPrefix = (book: number, length?: NameLength): string =>
-    language === 'en' ? `${formatBook(book, script, length)} ` : '';
+  const localizeReference = (
+    book: number,
+    length: NameLength | undefined,
+    formatInStyle: (style: BookNameStyle) => string
+  ): string => {
+    if (language !== 'en') return formatInStyle(script);
+    // After a line break, the 1 of "1 John" would read as a chapter number.
+    const englishReference = formatInStyle('english').replace(/^(\d) /, '$1\u00A0');
+    return `${formatBook(book, script, length)} ${englishReference}`;
+  };
 
   return {
-    formatBook: (book, length) => getPrefix(book, length) + formatBook(book, style, length),
-    formatChapter: (reference, length) =>
-      getPrefix(reference.book, length) + formatChapter(reference, style, length),
-    formatVerse: (reference, length) =>
-      getPrefix(reference.book, length) + formatVerse(reference, style, length),
+    formatBook: (book, length) =>
+      localizeReference(book, length, (style) => formatBook(book, style, length)),
+    formatChapter: (chapter, length) =>
+      localizeReference(chapter.book, length, (style) => formatChapter(chapter, style, length)),
+    formatVerse: (verse, length) =>
+      localizeReference(verse.book, length, (style) => formatVerse(verse, style, length)),
     formatRange: (range, length) =>
-      getPrefix(range.book, length) + formatRange(range, style, length),
+      localizeReference(range.book, length, (style) => formatRange(range, style, length)),
   };
 }

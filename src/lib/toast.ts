@@ -7,7 +7,7 @@ export interface ToastContent {
 }
 
 const shortDurationMs = 2500;
-const longDurationMs = 7000;
+const longDurationMs = 10_000;
 
 export function showToast(content: ToastContent): void {
   const needsAttention = content.action !== undefined || content.tone === 'error';

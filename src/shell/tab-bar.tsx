@@ -21,6 +21,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { colors } = useTheme();
   const selectedRouteName = state.routes[state.index]?.name;
 
+  const selectTab = (routeName: string): void => {
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (routeName !== selectedRouteName) navigation.navigate(routeName);
+  };
+
   return (
     <View
       role="tablist"
@@ -39,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-selected={isSelected}
             style={styles.tab}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName)}
           >
             <Icon name={icon} size={23} color={color} />
             <Text

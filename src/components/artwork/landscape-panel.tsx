@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ViewProps } from 'react-native';
 
 import { artworkGradients } from '@/constants/colors';
@@ -26,7 +26,8 @@ export function LandscapePanel({
   children,
   ...props
 }: LandscapePanelProps): ReactNode {
-  const artworkHeight = useIsTablet() ? 440 : 330;
+  const { height: windowHeight } = useWindowDimensions();
+  const artworkHeight = Math.min(useIsTablet() ? 440 : 330, windowHeight * 0.6);
   const [skyColor] = artworkGradients[preset];
 
   return (
