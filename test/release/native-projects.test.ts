@@ -73,8 +73,10 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  test('declares no permission usage', () => {
-    expect(readProjectFile(infoPlistPath)).not.toContain('UsageDescription');
+  test('declares only the permission that Save Image in the share sheet needs', () => {
+    expect(readProjectFile(infoPlistPath).match(/\w+UsageDescription/g)).toEqual([
+      'NSPhotoLibraryAddUsageDescription',
+    ]);
   });
 
   test('has no push entitlement', () => {
