@@ -1,8 +1,17 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { createDeviceAudioPlayer } from './audio-player';
 
-jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(),
+}));
+
+jest.useFakeTimers();
+
+afterEach(() => jest.restoreAllMocks());
 
 const track = {
   source: { uri: 'file:///43_3.mp3' },
@@ -26,6 +35,7 @@ function createPlayer() {
   const nativePlayer = {
     isLoaded: false,
     paused: false,
+    currentStatus: playingStatus,
     addListener: jest.fn(),
     replace: jest.fn(),
     play: jest.fn(),
@@ -36,6 +46,7 @@ function createPlayer() {
     updateLockScreenMetadata: jest.fn(),
   };
   createAudioPlayer.mockReturnValue(nativePlayer);
+  setIsAudioActiveAsync.mockResolvedValue(undefined);
   const player = createDeviceAudioPlayer();
   const events = [];
   player.subscribe((event) => events.push(event));
@@ -49,10 +60,14 @@ function createPlayer() {
   return { player, nativePlayer, events, emitStatus, finishLoading };
 }
 
+/** Returns a player that is audible, with no events recorded yet. */
 function createLoadedPlayer() {
   const context = createPlayer();
   context.player.load(track);
   context.finishLoading();
+  context.emitStatus();
+  context.events.length = 0;
+  context.nativePlayer.play.mockClear();
   return context;
 }
 
@@ -76,6 +91,81 @@ test('a later track updates the lock screen without activating it again', () => 
   expect(nativePlayer.updateLockScreenMetadata).toHaveBeenCalledWith(metadata);
 });
 
+test.each([
+  ['ios', [true]],
+  ['android', [true, false, true]],
+])('on %s, a track after stop() sets the lock screen to %j', (platform, expectedValues) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  const { player, nativePlayer } = createLoadedPlayer();
+
+  player.stop();
+  player.load(track);
+
+  const { calls } = nativePlayer.setActiveForLockScreen.mock;
+  expect(calls.map(([isActive]) => isActive)).toEqual(expectedValues);
+});
+
+test('on iOS, stop() releases the track and the audio session', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const { player, nativePlayer } = createLoadedPlayer();
+
+  player.stop();
+
+  expect(nativePlayer.replace).toHaveBeenLastCalledWith({});
+  expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(false);
+});
+
+test('a track that does not load within 30 seconds fails', () => {
+  const { player, events } = createPlayer();
+  player.load(track);
+
+  jest.advanceTimersByTime(30_000);
+
+  expect(events).toEqual([{ status: 'failed' }]);
+});
+
+test('a loaded track does not time out', () => {
+  const { events } = createLoadedPlayer();
+
+  jest.advanceTimersByTime(30_000);
+
+  expect(events).toEqual([]);
+});
+
+test('a track that the lock screen paused while it loaded is reported as paused', () => {
+  const { player, nativePlayer, events, finishLoading } = createPlayer();
+  player.load(track);
+  nativePlayer.paused = true;
+  nativePlayer.currentStatus = { ...playingStatus, playing: false };
+
+  finishLoading();
+
+  expect(events).toMatchObject([{ status: 'paused' }]);
+});
+
+test.each([
+  ['a seek on Android', { playing: true, isBuffering: true }],
+  ['a call', { playing: false }],
+])('play() is repeated once when playback resumes after %s', (_cause, fields) => {
+  const { nativePlayer, emitStatus } = createLoadedPlayer();
+  emitStatus(fields);
+
+  emitStatus();
+  emitStatus();
+
+  expect(nativePlayer.play).toHaveBeenCalledTimes(1);
+});
+
+test('an outdated resume does not restart a player that is paused again', () => {
+  const { nativePlayer, emitStatus } = createLoadedPlayer();
+  emitStatus({ isBuffering: true });
+  nativePlayer.paused = true;
+
+  emitStatus();
+
+  expect(nativePlayer.play).not.toHaveBeenCalled();
+});
+
 test('a queued status of the previous track is ignored', () => {
   const { player, nativePlayer, events, emitStatus } = createPlayer();
   player.load({ ...track, positionSeconds: 90 });
@@ -87,11 +177,10 @@ test('a queued status of the previous track is ignored', () => {
 });
 
 test('a loaded track seeks exactly to its start position, which is reported meanwhile', () => {
-  const { player, nativePlayer, events, emitStatus, finishLoading } = createPlayer();
+  const { player, nativePlayer, events, finishLoading } = createPlayer();
   player.load({ ...track, positionSeconds: 90 });
 
   finishLoading();
-  emitStatus({ currentTime: 0 });
 
   expect(nativePlayer.seekTo).toHaveBeenCalledWith(90, 0, 0);
   expect(events).toEqual([{ status: 'playing', positionSeconds: 90, durationSeconds: 300 }]);

@@ -1,5 +1,6 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import type { AudioStatus } from 'expo-audio';
+import { Platform } from 'react-native';
 
 export interface AudioTrack {
   source: { uri: string; headers?: Record<string, string> };
@@ -22,7 +23,7 @@ export interface AudioPlayer {
   load: (track: AudioTrack) => void;
   play: () => void;
   pause: () => void;
-  /** Pauses and removes the lock-screen controls. */
+  /** Pauses and releases the lock screen to other apps. Only `load` plays again. */
   stop: () => void;
   seekTo: (positionSeconds: number) => void;
   setRate: (rate: number) => void;
@@ -33,8 +34,11 @@ export interface AudioPlayer {
   subscribe: (listener: (event: AudioEvent) => void) => () => void;
 }
 
-// Without isLiveStream, iOS treats an item that is still loading as live and hides its slider.
+// Without isLiveStream, an item that is still loading can count as live, which hides its slider.
 const lockScreenOptions = { showSeekBackward: true, showSeekForward: true, isLiveStream: false };
+
+// expo-audio has no timeout of its own.
+const loadTimeoutMs = 30_000;
 
 class DeviceAudioPlayer implements AudioPlayer {
   // By default iOS deactivates the audio session between two tracks.
@@ -42,15 +46,19 @@ class DeviceAudioPlayer implements AudioPlayer {
   private readonly listeners = new Set<(event: AudioEvent) => void>();
   private isReady = false;
   private isPlayRequested = false;
+  private wasAudible = false;
   private isOnLockScreen = false;
   private seekTargetSeconds: number | null = null;
+  private loadTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor() {
     this.player.addListener('playbackStatusUpdate', (status) => this.handleStatus(status));
   }
 
   load({ source, metadata, positionSeconds, rate }: AudioTrack): void {
+    this.pause();
     this.isReady = false;
+    this.loadTimer = setTimeout(() => this.emitEvent({ status: 'failed' }), loadTimeoutMs);
     this.seekTargetSeconds = positionSeconds > 0 ? positionSeconds : null;
     this.player.replace(source);
     this.setRate(rate);
@@ -72,14 +80,24 @@ class DeviceAudioPlayer implements AudioPlayer {
   }
 
   pause(): void {
+    clearTimeout(this.loadTimer);
     this.isPlayRequested = false;
     this.player.pause();
   }
 
   stop(): void {
     this.pause();
-    this.player.setActiveForLockScreen(false);
-    this.isOnLockScreen = false;
+    if (Platform.OS === 'ios') {
+      // Each lock-screen activation adds command handlers that MediaController.swift never removes,
+      // so after a second one a headset button would toggle twice. The player therefore stays
+      // registered, without a track or an audio session.
+      this.player.replace({});
+      // This rejects while the output is still draining, but iOS deactivates the session anyway.
+      setIsAudioActiveAsync(false).catch(() => undefined);
+    } else {
+      this.player.setActiveForLockScreen(false);
+      this.isOnLockScreen = false;
+    }
   }
 
   seekTo(positionSeconds: number): void {
@@ -110,13 +128,31 @@ class DeviceAudioPlayer implements AudioPlayer {
       this.emitEvent({ status: 'failed' });
     } else if (!this.isReady) {
       // Queued events of the previous track arrive after replace(), so the player itself is read.
-      this.isReady = this.player.isLoaded;
-      void this.applySeekTarget();
+      if (this.player.isLoaded) this.handleReady();
     } else if (status.didJustFinish) {
       this.emitEvent({ status: 'finished' });
     } else {
+      this.repeatPlayOnResume(status);
       this.reportProgress(status);
     }
+  }
+
+  private handleReady(): void {
+    clearTimeout(this.loadTimer);
+    this.isReady = true;
+    void this.applySeekTarget();
+    // A player that the lock screen paused while it loaded emits no further status.
+    this.reportProgress(this.player.currentStatus);
+  }
+
+  /**
+   * Only play() requests audio focus and applies the rate. Android abandons the focus at each seek,
+   * stall or pause, after which a call would not pause it. iOS resumes after a call at rate 1.
+   */
+  private repeatPlayOnResume({ playing, isBuffering }: AudioStatus): void {
+    const isAudible = playing && !isBuffering;
+    if (isAudible && !this.wasAudible && !this.player.paused) this.play();
+    this.wasAudible = isAudible;
   }
 
   private reportProgress({ playing, isBuffering, currentTime, duration }: AudioStatus): void {
