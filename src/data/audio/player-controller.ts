@@ -21,8 +21,8 @@ const maxResumeDelayMs = 10 * 60_000;
 /** Android suspends timers in the background, so every transition is driven by a player event. */
 export class PlayerController {
   readonly store = createStore<PlayerState>(() => initialPlayerState);
-  /** Whether `audioPlayer` holds the current chapter and can resume it. */
-  private isLoaded = false;
+  /** The source of the current chapter, while `audioPlayer` holds it and can resume it. */
+  private loadedUri: string | null = null;
   /** The time of the last audible playback. Null after a pause. */
   private lastPlayedAt: number | null = null;
   private isOnline = true;
@@ -60,14 +60,14 @@ export class PlayerController {
 
   play = (): void => {
     if (hasSleepTimerExpired(this.state, Date.now())) this.store.setState(noSleepTimer);
-    if (!this.isLoaded) return this.loadChapter();
+    if (this.loadedUri === null) return this.loadChapter();
     this.store.setState({ status: 'playing' });
     this.audioPlayer.play();
   };
 
   pause = (): void => {
     // A stalled stream may never recover, so the next play() requests it again.
-    if (this.state.status === 'buffering') this.isLoaded = false;
+    if (this.state.status === 'buffering') this.loadedUri = null;
     this.lastPlayedAt = null;
     this.audioPlayer.pause();
     this.store.setState({ status: 'paused' });
@@ -81,7 +81,7 @@ export class PlayerController {
   seekTo = (targetSeconds: number): void => {
     const positionSeconds = Math.min(Math.max(targetSeconds, 0), this.state.durationSeconds);
     this.store.setState({ positionSeconds });
-    if (this.isLoaded) this.audioPlayer.seekTo(positionSeconds);
+    if (this.loadedUri !== null) this.audioPlayer.seekTo(positionSeconds);
   };
 
   seekBy = (offsetSeconds: number): void => {
@@ -107,12 +107,13 @@ export class PlayerController {
   };
 
   handleAudioEvent = (event: AudioEvent): void => {
-    if (!this.isLoaded) {
+    if (this.loadedUri === null) {
       // Play on the lock screen resumes whichever track the native player still holds.
       if (event.status === 'playing') this.play();
       return;
     }
     if (event.status === 'finished') this.handleChapterEnd();
+    else if (this.shouldSwitchSource(event)) this.loadChapter();
     else if (event.status === 'failed') this.handleFailure();
     else this.handleProgress(event);
   };
@@ -122,10 +123,23 @@ export class PlayerController {
     this.isOnline = isOnline;
     const { status } = this.state;
     if (status === 'playing' || status === 'paused') return;
-    if (!isOnline) this.handleFailure();
+    if (!this.resolveCurrentTrack()) this.handleFailure();
     else if (this.shouldResume(Date.now())) this.loadChapter();
     else this.pause();
   };
+
+  private resolveCurrentTrack(): ReturnType<ResolveTrack> {
+    const { chapter } = this.state;
+    return chapter && this.resolveTrack(chapter, this.isOnline);
+  }
+
+  /** A chapter can be downloaded or deleted while it plays. Its new source replaces a stalled one. */
+  private shouldSwitchSource({ status }: AudioEvent): boolean {
+    const hasStalled = status === 'buffering' || status === 'failed';
+    if (!hasStalled || !isPlaybackActive(this.state)) return false;
+    const track = this.resolveCurrentTrack();
+    return track !== null && track.source.uri !== this.loadedUri;
+  }
 
   private shouldResume(now: number): boolean {
     if (this.lastPlayedAt === null || hasSleepTimerExpired(this.state, now)) return false;
@@ -158,10 +172,8 @@ export class PlayerController {
   }
 
   private handleFailure(): void {
-    const { chapter } = this.state;
-    const track = chapter && this.resolveTrack(chapter, this.isOnline);
     this.unloadChapter();
-    this.store.setState({ status: track ? 'failed' : 'offline' });
+    this.store.setState({ status: this.resolveCurrentTrack() ? 'failed' : 'offline' });
   }
 
   /** Makes `chapter` current, at its start, without loading it. */
@@ -172,16 +184,16 @@ export class PlayerController {
   }
 
   private loadChapter(): void {
-    const { chapter, positionSeconds, rate } = this.state;
-    const track = chapter && this.resolveTrack(chapter, this.isOnline);
+    const { positionSeconds, rate } = this.state;
+    const track = this.resolveCurrentTrack();
     if (!track) return this.handleFailure();
-    this.isLoaded = true;
+    this.loadedUri = track.source.uri;
     this.store.setState({ status: 'buffering' });
     this.audioPlayer.load({ ...track, positionSeconds, rate });
   }
 
   private unloadChapter(): void {
-    this.isLoaded = false;
+    this.loadedUri = null;
     this.audioPlayer.pause();
   }
 

@@ -38,6 +38,40 @@ test.each(['failed', 'buffering'])(
   }
 );
 
+test.each(['failed', 'buffering'])(
+  'a stream that is %s continues from a file that was downloaded meanwhile',
+  async (status) => {
+    const { player, audioPlayer, downloadedUris, getPlayingUri } = await playFor90Seconds();
+    downloadedUris.add('43/3');
+    player.handleNetworkChange(false);
+
+    await audioPlayer.emitStatus(status);
+
+    expect(getPlayingUri()).toBe('file:43/3');
+    expect(audioPlayer.positionSeconds).toBe(90);
+  }
+);
+
+test('a file that fails is not loaded again', async () => {
+  const { player, audioPlayer, downloadedUris } = createPlayerController();
+  downloadedUris.add('43/3');
+  player.playChapter(john3);
+
+  await audioPlayer.emitStatus('failed');
+
+  expect(player.store.getState().status).toBe('failed');
+});
+
+test('a file that is loading when the network is lost plays', async () => {
+  const { player, audioPlayer, downloadedUris, getPlayingUri } = await playFor90Seconds();
+  downloadedUris.add('43/4');
+  await audioPlayer.emitStatus('finished');
+
+  player.handleNetworkChange(false);
+
+  expect(getPlayingUri()).toBe('file:43/4');
+});
+
 test('a chapter change while offline continues when the network returns', async () => {
   const { player, audioPlayer, getPlayingUri } = await playFor90Seconds();
   player.handleNetworkChange(false);
