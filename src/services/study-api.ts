@@ -41,12 +41,16 @@ export interface Commentary {
   text: string;
 }
 
-/** Each call resolves to null if the provider has no record, and rejects on any failure. */
+export interface StudyOptions {
+  script: Script;
+  signal?: AbortSignal;
+}
+
+/** Resolves to null if the provider has no record for `key`, and rejects on any failure. */
+export type StudyRequest<Key, Result> = (key: Key, options: StudyOptions) => Promise<Result | null>;
+
 export interface StudyApi {
-  getWordAnalysis: (reference: VerseReference, script: Script) => Promise<WordAnalysis | null>;
-  getDictionaryEntry: (
-    strongsNumber: StrongsNumber,
-    script: Script
-  ) => Promise<DictionaryEntry | null>;
-  getCommentary: (reference: VerseReference, script: Script) => Promise<Commentary | null>;
+  getWordAnalysis: StudyRequest<VerseReference, WordAnalysis>;
+  getDictionaryEntry: StudyRequest<StrongsNumber, DictionaryEntry>;
+  getCommentary: StudyRequest<VerseReference, Commentary>;
 }

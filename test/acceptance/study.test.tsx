@@ -76,9 +76,20 @@ test('the user steps through a range up to its last verse', async () => {
 
   expect(services.studyApi.getWordAnalysis).toHaveBeenLastCalledWith(
     { book: 43, chapter: 3, verse: 17 },
-    'traditional'
+    expect.objectContaining({ script: 'traditional' })
   );
   expect(screen.getByRole('button', { name: '下一节' })).toBeDisabled();
+});
+
+test('stepping to the next verse aborts the pending request', async () => {
+  const services = await createTestServices();
+  services.studyApi.simulateRequest.mockReturnValue(new Promise(() => undefined));
+  await openStudySheet(services, { verses: [16, 17] });
+
+  await pressControl('下一节');
+
+  const { calls } = services.studyApi.getWordAnalysis.mock;
+  expect(calls.map(([, { signal }]) => signal.aborted)).toEqual([true, false]);
 });
 
 test('Old Testament words open the provider’s site and make no request', async () => {

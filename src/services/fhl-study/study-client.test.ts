@@ -25,10 +25,11 @@ const wordRecord = {
   remark: '比较<!κλαίω!>。',
 };
 
-const requestsByScript = {
-  'qp.php': (studyApi) => studyApi.getWordAnalysis(john11v35, 'simplified'),
-  'sd.php': (studyApi) => studyApi.getDictionaryEntry({ prefix: 'H', key: '430' }, 'traditional'),
-  'sc.php': (studyApi) => studyApi.getCommentary(john11v35, 'simplified'),
+const requestsByEndpoint = {
+  'qp.php': (studyApi) => studyApi.getWordAnalysis(john11v35, { script: 'simplified' }),
+  'sd.php': (studyApi) =>
+    studyApi.getDictionaryEntry({ prefix: 'H', key: '430' }, { script: 'traditional' }),
+  'sc.php': (studyApi) => studyApi.getCommentary(john11v35, { script: 'simplified' }),
 };
 
 function createBody(...records) {
@@ -40,19 +41,19 @@ async function startStudyServer(handleRequest, timeoutMs?) {
   return { studyApi: createStudyApi(httpClient, origin), requests };
 }
 
-async function requestWithBody(script, body) {
+async function requestWithBody(endpoint, body) {
   const { studyApi } = await startStudyServer(respondWith(body));
-  return requestsByScript[script](studyApi);
+  return requestsByEndpoint[endpoint](studyApi);
 }
 
 test.each([
   ['qp.php', '/api/qp.php?bid=43&chap=11&sec=35&gb=1'],
   ['sd.php', '/api/sd.php?N=1&k=430&gb=0'],
   ['sc.php', '/api/sc.php?book=3&bid=43&chap=11&sec=35&gb=1'],
-])('%s is requested as %s', async (script, expectedUrl) => {
+])('%s is requested as %s', async (endpoint, expectedUrl) => {
   const { studyApi, requests } = await startStudyServer(respondWith(createBody()));
 
-  await requestsByScript[script](studyApi);
+  await requestsByEndpoint[endpoint](studyApi);
 
   expect(requests.map(({ url, headers }) => [url, headers['user-agent']])).toEqual([
     [expectedUrl, 'Lamplight/1.0.0'],
@@ -62,7 +63,7 @@ test.each([
 test('a verse that does not exist is rejected without a request', async () => {
   const { studyApi, requests } = await startStudyServer(respondWith(createBody()));
 
-  const result = studyApi.getCommentary({ ...john11v35, verse: 99 }, 'simplified');
+  const result = studyApi.getCommentary({ ...john11v35, verse: 99 }, { script: 'simplified' });
 
   await expect(result).rejects.toThrow('verse does not exist in chapter');
   expect(requests).toEqual([]);
@@ -137,11 +138,11 @@ test.each([
   ['sd.php', '{"status":"success","record_count":0,"record":[{"sn":"","dic_text":null}]}'],
   ['sd.php', createBody({ sn: '00000', dic_text: 'dummy' })],
   ['sc.php', '{"status":"success","record_count":0}'],
-])('%s has no record in %s', async (script, body) => {
-  expect(await requestWithBody(script, body)).toBeNull();
+])('%s has no record in %s', async (endpoint, body) => {
+  expect(await requestWithBody(endpoint, body)).toBeNull();
 });
 
-describe.each(Object.keys(requestsByScript))('%s', (script) => {
+describe.each(Object.keys(requestsByEndpoint))('%s', (endpoint) => {
   test.each([
     ['a failure with HTTP 200', respondWith('{"status":"fail"}'), /success/],
     ['HTTP 403', respondWith('<html>Forbidden</html>', 403), /status 403/],
@@ -154,7 +155,7 @@ describe.each(Object.keys(requestsByScript))('%s', (script) => {
   ])('rejects %s', async (_description, handleRequest, expectedMessage) => {
     const { studyApi } = await startStudyServer(handleRequest);
 
-    const result = requestsByScript[script](studyApi);
+    const result = requestsByEndpoint[endpoint](studyApi);
 
     await expect(result).rejects.toMatchObject({ message: expect.stringMatching(expectedMessage) });
   });
@@ -163,5 +164,19 @@ describe.each(Object.keys(requestsByScript))('%s', (script) => {
 test('a request without a response times out', async () => {
   const { studyApi } = await startStudyServer(() => undefined, 50);
 
-  await expect(studyApi.getCommentary(john11v35, 'simplified')).rejects.toThrow('timed out');
+  await expect(studyApi.getCommentary(john11v35, { script: 'simplified' })).rejects.toThrow(
+    'timed out'
+  );
+});
+
+test('a request ends when its signal aborts', async () => {
+  const controller = new AbortController();
+  const { studyApi } = await startStudyServer(() => controller.abort());
+
+  const result = studyApi.getCommentary(john11v35, {
+    script: 'simplified',
+    signal: controller.signal,
+  });
+
+  await expect(result).rejects.toThrow('was aborted');
 });

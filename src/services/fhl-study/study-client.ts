@@ -3,7 +3,7 @@ import type { VerseReference } from '@/lib/scripture/reference';
 import type { Script } from '@/lib/scripture/script';
 import type { StrongsPrefix } from '@/lib/study/strongs-number';
 import type { HttpClient } from '@/services/http-client';
-import type { StudyApi } from '@/services/study-api';
+import type { StudyApi, StudyOptions } from '@/services/study-api';
 
 import { parseCommentary, parseDictionaryEntry, parseWordAnalysis } from './study-responses';
 
@@ -19,21 +19,25 @@ function createVerseQuery(reference: VerseReference): string {
 }
 
 export function createStudyApi(httpClient: HttpClient, origin: string): StudyApi {
-  const getBody = (path: string, query: string, script: Script): Promise<string> =>
-    httpClient.getText(`${origin}/api/${path}?${query}&gb=${scriptIds[script]}`);
+  const getBody = (
+    path: string,
+    query: string,
+    { script, signal }: StudyOptions
+  ): Promise<string> =>
+    httpClient.getText(`${origin}/api/${path}?${query}&gb=${scriptIds[script]}`, signal);
 
   return {
-    async getWordAnalysis(reference, script) {
-      const body = await getBody('qp.php', createVerseQuery(reference), script);
+    async getWordAnalysis(reference, options) {
+      const body = await getBody('qp.php', createVerseQuery(reference), options);
       return parseWordAnalysis(body, reference);
     },
-    async getDictionaryEntry(strongsNumber, script) {
+    async getDictionaryEntry(strongsNumber, options) {
       const query = `N=${dictionaryIds[strongsNumber.prefix]}&k=${strongsNumber.key}`;
-      return parseDictionaryEntry(await getBody('sd.php', query, script), strongsNumber);
+      return parseDictionaryEntry(await getBody('sd.php', query, options), strongsNumber);
     },
-    async getCommentary(reference, script) {
+    async getCommentary(reference, options) {
       const query = `book=${commentaryId}&${createVerseQuery(reference)}`;
-      return parseCommentary(await getBody('sc.php', query, script));
+      return parseCommentary(await getBody('sc.php', query, options));
     },
   };
 }
