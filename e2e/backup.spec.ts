@@ -10,7 +10,7 @@ test('a renamed export with over 1,000 conflicts is previewed and imported', asy
 
   await chooseBackupFile(page, JSON.stringify(backup), { fileName: 'backup.json.1.bin' });
   await expect(page.getByText('1825 处冲突')).toBeVisible();
-  await page.getByRole('radio', { name: '采用备份' }).first().click();
+  await page.getByRole('radio', { name: '应用到全部：采用备份' }).click();
   await page.getByRole('button', { name: '确认导入' }).click();
   await expect(page.getByText('备份已导入')).toBeVisible();
 

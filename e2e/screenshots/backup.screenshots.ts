@@ -14,19 +14,20 @@ const editedText = originalText
   .replace('06:30', '21:00');
 
 test('backup and import preview @main', async ({ page, captureScreen, t }) => {
-  await openApp(page, '/backup');
+  await openApp(page, '/backup', { notifications: 'denied' });
   await captureScreen('backup');
   const options = { buttonName: t('backup:import.action') };
   await chooseBackupFile(page, originalText, options);
   await captureScreen('backup-preview');
   await page.getByRole('button', { name: t('backup:preview.apply') }).click();
   await page.getByText(t('backup:import.done')).waitFor();
+  await captureScreen('backup-imported-permission-denied');
   await page.getByText(t('backup:import.done')).waitFor({ state: 'hidden' });
 
   await chooseBackupFile(page, editedText, options);
   await captureScreen('backup-conflicts');
   for (const pageNumber of [2, 3, 4]) {
-    await page.mouse.move(page.viewportSize().width / 2, 300);
+    await page.mouse.move(page.viewportSize().width / 2, 200);
     await page.mouse.wheel(0, 800);
     await captureScreen(`backup-conflicts-${pageNumber}`);
   }

@@ -5,10 +5,10 @@ import { getAllRecords } from '@/data/backup/backup-queries';
 
 import { createBackupText, sampleRecords } from '../support/backup-fixtures';
 import { chooseBackupFile, openBackupScreen } from '../support/backup-screen';
-import { pressControl, pressElement, renderApp } from '../support/render-app';
+import { pressControl, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
-const { notes, prayers } = sampleRecords;
+const { highlights, notes, prayers } = sampleRecords;
 
 test('export shares a file with a dated name', async () => {
   const services = await openBackupScreen();
@@ -55,11 +55,41 @@ test('apply to all resolves every conflict', async () => {
   });
   await chooseBackupFile(services, createBackupText());
 
-  await pressElement(screen.getAllByRole('radio', { name: '采用备份' })[0]);
+  await pressControl('应用到全部：采用备份', 'radio');
   await pressControl('确认导入');
 
   expect(await getAllRecords(services.recordsDatabase)).toMatchObject({ notes, prayers });
 });
+
+test('keep both for all leaves the choice for a highlight unchanged', async () => {
+  const services = await openBackupScreen({
+    notes: [{ ...notes[0], text: '改过的笔记' }],
+    highlights: [{ ...highlights[0], color: 'pink' }],
+  });
+  await chooseBackupFile(services, createBackupText());
+  await pressControl('应用到全部：采用备份', 'radio');
+
+  await pressControl('应用到全部：两份都留', 'radio');
+  await pressControl('确认导入');
+
+  const records = await getAllRecords(services.recordsDatabase);
+  expect(records.highlights).toMatchObject([{ color: 'green' }]);
+});
+
+test.each([
+  ['without records', {}, /^上次备份：2027年1月/],
+  ['with other records', { notes }, '还没有备份过'],
+])(
+  'the last export is accurate after an import on a device %s',
+  async (_, records, expectedText) => {
+    const services = await openBackupScreen(records);
+    await chooseBackupFile(services, createBackupText({ prayers }));
+
+    await pressControl('确认导入');
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  }
+);
 
 test('a screen that was open before an import shows the imported records', async () => {
   const services = await createTestServices();
@@ -73,13 +103,30 @@ test('a screen that was open before an import shows the imported records', async
   expect(screen.getByText(notes[0].text)).toBeVisible();
 });
 
-test('an import schedules the imported reminder', async () => {
-  const services = await createTestServices();
-  services.notifier.permission = 'granted';
-  await renderApp(services, '/backup');
+test('an imported reminder requests permission and is scheduled', async () => {
+  const services = await openBackupScreen();
   await chooseBackupFile(services, createBackupText());
 
   await pressControl('确认导入');
 
   expect(services.notifier.pending.get('daily').dailyTime).toBe('06:30');
+});
+
+test('denying permission for an imported plan reminder shows the notice', async () => {
+  const services = await openBackupScreen();
+  services.notifier.promptResult = 'denied';
+  await chooseBackupFile(services, createBackupText({ ...sampleRecords, settings: {} }));
+
+  await pressControl('确认导入');
+
+  expect(screen.getByRole('button', { name: '前往设置' })).toBeVisible();
+});
+
+test('an import without reminders does not request permission', async () => {
+  const services = await openBackupScreen();
+  await chooseBackupFile(services, createBackupText({ notes }));
+
+  await pressControl('确认导入');
+
+  expect(services.notifier.permission).toBe('undetermined');
 });

@@ -49,7 +49,7 @@ test('acceptance check 12: a version 99 file is refused and nothing changes', as
 
   await chooseBackupFile(services, createBackupText(sampleRecords, { version: 99 }));
 
-  expect(screen.getByText(/来自更新的版本（格式 99）/)).toBeVisible();
+  expect(screen.getByText(/来自较新的版本（格式 99）/)).toBeVisible();
   expect(await getAllRecords(services.recordsDatabase)).toEqual(expectedRecords);
 });
 

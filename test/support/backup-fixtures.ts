@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getAllRecords } from '@/data/backup/backup-queries';
 import { applyImport, previewImport } from '@/data/backup/import-backup';
-import { getConflictKey } from '@/data/backup/merge/conflict';
+import { getConflictKey, getOfferedResolutions } from '@/data/backup/merge/conflict';
 import { parseBackup } from '@/data/backup/parse-backup';
 import { saveStoredValues } from '@/data/settings/stored-values';
 import { upsertRecords } from '@/lib/database/records-database';
@@ -37,8 +37,9 @@ export function createPickedFile(text) {
 }
 
 export async function insertRecords(database, { settings = {}, ...lists }) {
-  for (const [table, records] of Object.entries(lists))
+  for (const [table, records] of Object.entries(lists)) {
     await upsertRecords(database, table, records);
+  }
   await saveStoredValues(database, settings);
 }
 
@@ -48,13 +49,21 @@ export async function createDatabaseWithRecords(records = {}) {
   return database;
 }
 
-/** Imports `records`, choosing `resolution` for every conflict, or the default if it is omitted. */
+/** Imports `records`, choosing `resolution` wherever it is offered and the default elsewhere. */
 export async function importRecords(database, records, resolution) {
   const backup = { ...emptyRecords, ...records };
   const preview = await previewImport(database, backup, randomUUID);
   const conflicts = Object.values(preview).flatMap((report) => report.conflicts);
-  const resolutions = new Map(conflicts.map((conflict) => [getConflictKey(conflict), resolution]));
-  await applyImport(database, backup, { resolutions, createId: randomUUID });
+  const resolutions = new Map(
+    conflicts
+      .filter((conflict) => getOfferedResolutions(conflict).includes(resolution))
+      .map((conflict) => [getConflictKey(conflict), resolution])
+  );
+  await applyImport(
+    database,
+    { ...versionOneBackup, records: backup },
+    { resolutions, createId: randomUUID }
+  );
   return { preview, conflicts, records: await getAllRecords(database) };
 }
 

@@ -6,6 +6,7 @@ import { useLocale } from '@/contexts/locale-context';
 import { useServices } from '@/contexts/services-context';
 import { invalidateRecords } from '@/data/query/record-hooks';
 import { loadReadingState } from '@/data/reading/reading-store';
+import { useRequestNotificationPermission } from '@/data/reminders/permission-hooks';
 import { useUpdateSettings } from '@/data/settings/settings-hooks';
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { getCurrentTimestamp } from '@/lib/dates/timestamp';
@@ -14,7 +15,7 @@ import type { Backup } from './backup';
 import { exportBackup } from './export-backup';
 import { exportMarkdown } from './export-markdown';
 import { applyImport, previewImport } from './import-backup';
-import type { ImportPreview } from './import-backup';
+import type { ImportPreview, ImportResult } from './import-backup';
 import type { Resolutions } from './merge/conflict';
 import { recordTypes } from './merge/merge-records';
 import { readBackupFile } from './parse-backup';
@@ -74,16 +75,21 @@ export function usePickBackup(): UseMutationResult<PendingImport | null, Error, 
   });
 }
 
-export function useApplyImport({ records }: Backup): UseMutationResult<void, Error, Resolutions> {
+export function useApplyImport(
+  backup: Backup
+): UseMutationResult<ImportResult, Error, Resolutions> {
   const { t } = useTranslation('backup');
   const { recordsDatabase, createId } = useServices();
   const queryClient = useQueryClient();
+  const requestPermission = useRequestNotificationPermission();
   return useMutation({
     meta: { errorMessage: t('import.failed') },
     async mutationFn(resolutions) {
-      await applyImport(recordsDatabase, records, { resolutions, createId });
+      const result = await applyImport(recordsDatabase, backup, { resolutions, createId });
       await loadReadingState(recordsDatabase);
       await invalidateRecords(queryClient, [...recordTypes, 'planDays']);
+      if (result.hasReminders) requestPermission();
+      return result;
     },
   });
 }

@@ -23,6 +23,11 @@ export const backupSettingsSchema = settingsSchema
   .extend(readingStateSchema.shape)
   .partial();
 
+/** The settings that the user chooses, as opposed to those that ordinary use changes. */
+export const preferenceKeys = backupSettingsSchema
+  .keyof()
+  .exclude(['lastOpenedAt', 'lastPosition']).options;
+
 export const backupSchema = z.object({
   format: z.literal(backupFormat),
   version: z.literal(backupVersion),
@@ -43,6 +48,7 @@ export const backupSchema = z.object({
 export type Backup = z.infer<typeof backupSchema>;
 export type BackupRecords = Backup['records'];
 export type BackupSettings = BackupRecords['settings'];
+export type PreferenceKey = (typeof preferenceKeys)[number];
 
 export function joinPlansWithDays({ plans, planDays }: BackupRecords): PlanWithDays[] {
   const daysByPlanId = groupItems(planDays, ({ planId }) => planId);

@@ -15,22 +15,16 @@ const headerSchema = z.object({ format: z.literal(backupFormat), version: z.numb
 const referenceFieldPattern = /\.(book|chapter|verse\w*|segments\[\d+\])$/;
 const dateFieldPattern = /(date|Date|At|Time|nextReview)$/;
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 function parseDocument(text: string): unknown {
-  const document = parseJson(text);
   // A file that ends inside a multi-byte character has a final replacement character.
   if (text.slice(0, -1).includes(replacementCharacter) || text.includes('\0')) {
     throw new BackupError({ kind: 'notText' });
   }
-  if (document === undefined && text.startsWith('{')) throw new BackupError({ kind: 'damaged' });
-  return document;
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new BackupError({ kind: text.startsWith('{') ? 'damaged' : 'wrongFormat' }, { cause });
+  }
 }
 
 function describeFirstIssue({ issues: [issue] }: z.ZodError): BackupProblem {

@@ -7,9 +7,7 @@ import { createRecordsKey, useRecordsQuery } from '@/data/query/record-hooks';
 import { useSettings } from '@/data/settings/settings-hooks';
 import { useToday } from '@/hooks/use-today';
 
-import { getDatabaseByteCount, isExportOverdue, userRecordTimestamps } from './storage-queries';
-
-const userRecordTables = userRecordTimestamps.map(({ table }) => table);
+import { getDatabaseByteCount, isExportOverdue, userRecordTables } from './storage-queries';
 
 export function useIsExportOverdue(): boolean {
   const { lastExportedAt } = useSettings();

@@ -8,7 +8,7 @@ import type { Timestamp } from '@/lib/dates/timestamp';
 const exportIntervalDays = 30;
 
 /** The records that users create. History and settings alone do not call for an export. */
-export const userRecordTimestamps = [
+const userRecordTimestamps = [
   { table: 'journal', column: 'updatedAt' },
   { table: 'notes', column: 'updatedAt' },
   { table: 'highlights', column: 'updatedAt' },
@@ -17,6 +17,8 @@ export const userRecordTimestamps = [
   { table: 'plans', column: 'updatedAt' },
   { table: 'planDays', column: 'completedAt' },
 ] as const;
+
+export const userRecordTables = userRecordTimestamps.map(({ table }) => table);
 
 function getEndOfDay(date: CalendarDate): Timestamp {
   return endOfDay(parseCalendarDate(date)).toISOString();

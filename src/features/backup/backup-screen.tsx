@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,8 +6,12 @@ import { Button } from '@/components/button';
 import { StackHeader } from '@/components/header';
 import { LinkCard } from '@/components/link-card';
 import { Notice } from '@/components/notice';
+import { NotificationPermissionNotice } from '@/components/notification-permission-notice';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/screen';
 import { useExportBackup, useExportMarkdown, usePickBackup } from '@/data/backup/backup-hooks';
+import type { ImportResult } from '@/data/backup/import-backup';
+import { playCompletionHaptic } from '@/lib/haptics';
+import { showToast } from '@/lib/toast';
 
 import { BackupStatus } from './backup-status';
 import { FailureNotice } from './failure-notice';
@@ -18,15 +23,30 @@ export function BackupScreen(): ReactNode {
   const exportBackup = useExportBackup();
   const exportMarkdown = useExportMarkdown();
   const pickBackup = usePickBackup();
+  const [hasImportedReminders, setHasImportedReminders] = useState(false);
+
+  const finishImport = ({ hasReminders }: ImportResult): void => {
+    playCompletionHaptic();
+    showToast({ message: t('import.done') });
+    setHasImportedReminders(hasReminders);
+    pickBackup.reset();
+  };
 
   if (pickBackup.data) {
-    return <ImportPreviewScreen pendingImport={pickBackup.data} onClose={pickBackup.reset} />;
+    return (
+      <ImportPreviewScreen
+        pendingImport={pickBackup.data}
+        onImported={finishImport}
+        onClose={pickBackup.reset}
+      />
+    );
   }
 
   return (
     <Screen>
       <StackHeader title={t('title')} />
       <ScreenScrollView>
+        {hasImportedReminders && <NotificationPermissionNotice />}
         <BackupStatus />
         <FileCard
           icon="upload"

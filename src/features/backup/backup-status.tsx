@@ -29,5 +29,5 @@ export function BackupStatus(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.lg, paddingBottom: 56, borderRadius: radii.card },
+  card: { gap: spacing.xs, padding: spacing.lg, paddingBottom: 72, borderRadius: radii.card },
 });

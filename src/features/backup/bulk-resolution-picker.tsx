@@ -33,6 +33,14 @@ export function BulkResolutionPicker({
   );
   const keepBothCount = getEligibleConflicts('keepBoth').length;
 
+  const applyToAll = (resolution: Resolution): void => {
+    const updatedResolutions = new Map(resolutions);
+    for (const conflict of getEligibleConflicts(resolution)) {
+      updatedResolutions.set(getConflictKey(conflict), resolution);
+    }
+    onChange(updatedResolutions);
+  };
+
   return (
     <View style={styles.container}>
       <Text role="heading" variant="heading">
@@ -45,9 +53,11 @@ export function BulkResolutionPicker({
             values={offeredResolutions}
             selectedValue={commonResolution ?? null}
             getLabel={(resolution) => t(`resolutions.${resolution}`)}
-            onSelect={(resolution) =>
-              onChange(new Map(conflicts.map((conflict) => [getConflictKey(conflict), resolution])))
+            getAccessibilityLabel={(resolution) =>
+              t('preview.applyToAllLabel', { resolution: t(`resolutions.${resolution}`) })
             }
+            chipStyle={styles.chip}
+            onSelect={applyToAll}
           />
         </>
       )}
@@ -62,4 +72,5 @@ export function BulkResolutionPicker({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
+  chip: { flexGrow: 1 },
 });

@@ -60,7 +60,7 @@ export function ConflictCard({ conflict, resolution, onSelect }: ConflictCardPro
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Text role="heading" variant="strong" style={styles.flexible}>
+        <Text role="heading" variant="strong" numberOfLines={2} style={styles.flexible}>
           {title}
         </Text>
         <Text variant="label" color="accent">

@@ -3,6 +3,7 @@ import type { Favorite, Highlight } from '@/data/annotations/annotation';
 import type { Conflict } from '@/data/backup/merge/conflict';
 import type { PlanWithDays } from '@/data/plans/plan';
 import { isDayDone } from '@/data/plans/plan-progress';
+import { getDateSpan } from '@/data/plans/plan-schedule';
 import type { PrayerItem } from '@/data/prayers/prayer-item';
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/i18n/languages';
@@ -46,7 +47,7 @@ function describeText({
 }
 
 function describeFavorite({ memory, memoryBox }: Favorite): VersionDescription {
-  const progress = i18n.t('backup:versions.memoryBox', { box: memoryBox, maxBox: maxMemoryBox });
+  const progress = i18n.t('memory:level', { box: memoryBox, maxBox: maxMemoryBox });
   return { text: joinLines(progress, !memory && i18n.t('backup:versions.notInDeck')) };
 }
 
@@ -56,7 +57,7 @@ function describePrayer({ title, detail, status, answeredAt }: PrayerItem): Vers
 }
 
 function describePlan({ plan, days }: PlanWithDays): VersionDescription {
-  const dates = days.map(({ scheduledDate }) => scheduledDate).sort();
+  const { startDate, endDate } = getDateSpan(days);
   const text = joinLines(
     plan.name,
     i18n.t('backup:versions.planProgress', {
@@ -64,7 +65,7 @@ function describePlan({ plan, days }: PlanWithDays): VersionDescription {
       dayCount: plan.days,
       passageCount: days.flatMap(({ readFlags }) => readFlags).filter(Boolean).length,
     }),
-    `${dates[0]} – ${dates.at(-1)}`,
+    `${startDate} – ${endDate}`,
     plan.reminderTime && i18n.t('backup:versions.planReminder', { time: plan.reminderTime }),
     plan.status === 'archived' && i18n.t('backup:versions.archived')
   );
@@ -97,18 +98,20 @@ export function describeConflict(
       );
     case 'notes':
       return describeVersions(formatRange(conflict.local), conflict, describeText);
-    case 'highlights': {
-      const title = conflict.backup.map((highlight) => formatRange(highlight)).join();
-      return describeVersions(title, conflict, (highlights) => ({
+    case 'highlights':
+      return describeVersions(formatRange(conflict.range), conflict, (highlights) => ({
         text: joinLines(...highlights.map(describeHighlight)),
       }));
-    }
     case 'favorites':
       return describeVersions(formatRange(conflict.local), conflict, describeFavorite);
     case 'plans':
       return describeVersions(conflict.local.plan.name, conflict, describePlan);
     case 'prayers':
-      return describeVersions(conflict.local.title, conflict, describePrayer);
+      return describeVersions(
+        conflict.local.title.trim() || conflict.local.detail,
+        conflict,
+        describePrayer
+      );
     case 'settings':
       return describeVersions(getPreferenceTitle(conflict.id), conflict, (settings) => ({
         text: describePreference(settings, conflict.id),

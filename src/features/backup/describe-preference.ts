@@ -1,5 +1,4 @@
-import type { BackupSettings } from '@/data/backup/backup';
-import type { PreferenceKey } from '@/data/backup/merge/conflict';
+import type { BackupSettings, PreferenceKey } from '@/data/backup/backup';
 import { getPreferenceValue } from '@/data/backup/merge/merge-settings';
 import { i18n } from '@/i18n/i18n';
 import { languageNames } from '@/i18n/languages';

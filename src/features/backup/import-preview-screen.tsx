@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +12,11 @@ import { ScreenList } from '@/components/screen-list';
 import { spacing } from '@/constants/layout';
 import { useApplyImport } from '@/data/backup/backup-hooks';
 import type { PendingImport } from '@/data/backup/backup-hooks';
+import type { ImportResult } from '@/data/backup/import-backup';
 import { getConflictKey, getResolution } from '@/data/backup/merge/conflict';
 import type { Resolutions } from '@/data/backup/merge/conflict';
 import { recordTypes } from '@/data/backup/merge/merge-records';
 import { useBackHandler } from '@/hooks/use-back-handler';
-import { playCompletionHaptic } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
 
 import { BulkResolutionPicker } from './bulk-resolution-picker';
 import { ConflictCard } from './conflict-card';
@@ -24,11 +24,13 @@ import { ImportSummary } from './import-summary';
 
 interface ImportPreviewScreenProps {
   pendingImport: PendingImport;
+  onImported: (result: ImportResult) => void;
   onClose: () => void;
 }
 
 export function ImportPreviewScreen({
   pendingImport,
+  onImported,
   onClose,
 }: ImportPreviewScreenProps): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
@@ -41,17 +43,15 @@ export function ImportPreviewScreen({
   );
   const hasChanges = conflicts.length > 0 || recordTypes.some((type) => preview[type].newCount > 0);
 
-  useBackHandler(onClose);
-
-  const finishImport = (): void => {
-    playCompletionHaptic();
-    showToast({ message: t('import.done') });
-    onClose();
+  // Closing would not cancel a running import, although it would appear to.
+  const closePreview = (): void => {
+    if (!applyImport.isPending) onClose();
   };
+  useBackHandler(closePreview, useIsFocused());
 
   return (
     <Screen>
-      <StackHeader title={t('preview.title')} onBack={onClose} />
+      <StackHeader title={t('preview.title')} onBack={closePreview} />
       <ScreenList
         data={conflicts}
         keyExtractor={getConflictKey}
@@ -89,7 +89,7 @@ export function ImportPreviewScreen({
           <Button
             label={t('preview.apply')}
             isBusy={applyImport.isPending}
-            onPress={() => applyImport.mutate(resolutions, { onSuccess: finishImport })}
+            onPress={() => applyImport.mutate(resolutions, { onSuccess: onImported })}
           />
         ) : (
           <Button label={t('common:actions.done')} onPress={onClose} />

@@ -1,13 +1,11 @@
 import type { Favorite, Highlight, Note } from '@/data/annotations/annotation';
-import type { BackupSettings } from '@/data/backup/backup';
+import type { BackupSettings, PreferenceKey } from '@/data/backup/backup';
 import type { JournalEntry } from '@/data/journal/journal-entry';
 import type { PlanWithDays } from '@/data/plans/plan';
 import type { PrayerItem } from '@/data/prayers/prayer-item';
+import type { VerseRange } from '@/lib/scripture/reference';
 
 export type Resolution = 'keepMine' | 'takeBackup' | 'keepBoth';
-
-/** The settings that the user chooses, as opposed to those that ordinary use changes. */
-export type PreferenceKey = Exclude<keyof BackupSettings, 'lastOpenedAt' | 'lastPosition'>;
 
 interface ConflictOf<Type, Version> {
   type: Type;
@@ -17,10 +15,13 @@ interface ConflictOf<Type, Version> {
   backup: Version;
 }
 
+/** Its versions contain only the verses of `range` whose colours differ. */
+type HighlightConflict = ConflictOf<'highlights', Highlight[]> & { range: VerseRange };
+
 export type Conflict =
   | ConflictOf<'journal', JournalEntry>
   | ConflictOf<'notes', Note>
-  | ConflictOf<'highlights', Highlight[]>
+  | HighlightConflict
   | ConflictOf<'favorites', Favorite>
   | ConflictOf<'plans', PlanWithDays>
   | ConflictOf<'prayers', PrayerItem>
@@ -49,8 +50,7 @@ export function getOfferedResolutions({ type }: Conflict): Resolution[] {
   return canBothExist ? ['keepMine', 'takeBackup', 'keepBoth'] : ['keepMine', 'takeBackup'];
 }
 
-/** The default is `keepBoth`, which becomes `keepMine` where it is not offered. */
 export function getResolution(conflict: Conflict, resolutions: Resolutions): Resolution {
-  const resolution = resolutions.get(getConflictKey(conflict)) ?? 'keepBoth';
-  return getOfferedResolutions(conflict).includes(resolution) ? resolution : 'keepMine';
+  const canKeepBoth = getOfferedResolutions(conflict).includes('keepBoth');
+  return resolutions.get(getConflictKey(conflict)) ?? (canKeepBoth ? 'keepBoth' : 'keepMine');
 }

@@ -34,6 +34,14 @@ function subtractHighlights(
   return parts;
 }
 
+function clipHighlight(highlight: Highlight, bounds: Highlight): Highlight {
+  return {
+    ...highlight,
+    verseStart: Math.max(highlight.verseStart, bounds.verseStart),
+    verseEnd: Math.min(highlight.verseEnd, bounds.verseEnd),
+  };
+}
+
 /** Merges verse by verse: a verse that only one side highlights retains that side's colour. */
 export function mergeHighlights(
   localHighlights: readonly Highlight[],
@@ -46,14 +54,20 @@ export function mergeHighlights(
   const mergeHighlight = (backup: Highlight): Outcome<Highlight> => {
     const overlaps = findLocalOverlaps(backup);
     const uncoveredParts = subtractHighlights(backup, overlaps, createId).map(assignId);
-    const local = overlaps.filter(({ color }) => color !== backup.color);
-    if (local.length === 0) {
+    const mismatches = overlaps.filter(({ color }) => color !== backup.color);
+    if (mismatches.length === 0) {
       return uncoveredParts.length === 0
         ? { kind: 'identical' }
         : { kind: 'new', writes: uncoveredParts };
     }
 
-    const conflict: Conflict = { type: 'highlights', id: backup.id, local, backup: [backup] };
+    const conflict: Conflict = {
+      type: 'highlights',
+      id: backup.id,
+      range: backup,
+      local: mismatches.map((local) => clipHighlight(local, backup)),
+      backup: mismatches.map((local) => clipHighlight(backup, local)),
+    };
     const isReplaced = getResolution(conflict, resolutions) === 'takeBackup';
     return { kind: 'conflict', conflict, writes: isReplaced ? [assignId(backup)] : uncoveredParts };
   };

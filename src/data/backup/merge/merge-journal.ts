@@ -1,3 +1,4 @@
+import { hasJournalText } from '@/data/journal/journal-entry';
 import type { JournalEntry } from '@/data/journal/journal-entry';
 
 import { getResolution } from './conflict';
@@ -5,8 +6,13 @@ import type { Conflict, MergeOptions, Resolutions } from './conflict';
 import { combineOutcomes, createIdAssigner } from './outcome';
 import type { MergeResult, Outcome } from './outcome';
 
+/** Ignores paragraph order, because two devices join each other's text in opposite orders. */
 function containsText(outer: JournalEntry, inner: JournalEntry): boolean {
-  return outer.text.includes(inner.text.trim());
+  const innerText = inner.text.trim();
+  return (
+    innerText.length <= outer.text.length &&
+    innerText.split('\n\n').every((paragraph) => outer.text.includes(paragraph.trim()))
+  );
 }
 
 function joinTexts(local: JournalEntry, backup: JournalEntry): string {
@@ -24,7 +30,7 @@ function joinEntries(local: JournalEntry, backup: JournalEntry): JournalEntry {
   };
 }
 
-/** Only the texts can conflict. A completed meditation is retained under every resolution. */
+/** Only the texts can conflict. Every resolution retains `favourite` and `completedAt`. */
 function mergeEntry(
   local: JournalEntry,
   backup: JournalEntry,
@@ -33,14 +39,14 @@ function mergeEntry(
   const joined = joinEntries(local, backup);
   const fields = ['text', 'favourite', 'completedAt'] as const;
   if (fields.every((field) => joined[field] === local[field])) return { kind: 'identical' };
-  if (joined.text === local.text || local.text.trim() === '')
+  if (joined.text === local.text || !hasJournalText(local)) {
     return { kind: 'new', writes: [joined] };
+  }
 
   const conflict: Conflict = { type: 'journal', id: backup.id, local, backup };
-  const { id, completedAt } = joined;
   const entriesByResolution = { keepMine: local, takeBackup: backup, keepBoth: joined };
-  const entry = entriesByResolution[getResolution(conflict, resolutions)];
-  return { kind: 'conflict', conflict, writes: [{ ...entry, id, completedAt }] };
+  const { text, updatedAt } = entriesByResolution[getResolution(conflict, resolutions)];
+  return { kind: 'conflict', conflict, writes: [{ ...joined, text, updatedAt }] };
 }
 
 /** Matches by date, because two devices give one date different ids. */

@@ -28,7 +28,7 @@ export const recordTypes = [
 
 export type RecordType = (typeof recordTypes)[number];
 
-interface MergedRecords {
+export interface MergedRecords {
   journal: MergeResult<JournalEntry>;
   notes: MergeResult<Note>;
   highlights: ReturnType<typeof mergeHighlights>;
