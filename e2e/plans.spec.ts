@@ -21,13 +21,13 @@ test('a plan is created, followed, missed and rescheduled', async ({ page }) => 
   await openApp(page, '/plans');
   await getButton('7 天待补读').click();
   await expect(getButton(/，待补读$/)).toHaveCount(7);
-  await expect(page.getByLabel('预计读完 4/7')).toBeVisible();
+  await expect(page.getByLabel('预计读完 4月7日')).toBeVisible();
 
   await getButton('从今天重排').click();
   await getButton('确认重排').click();
   await expect(getButton('1月8日，第 1 天，已读')).toBeVisible();
   await expect(getButton('1月16日，第 2 天，今天')).toBeVisible();
-  await expect(page.getByLabel('预计读完 4/14')).toBeVisible();
+  await expect(page.getByLabel('预计读完 4月14日')).toBeVisible();
 });
 
 test('a day of Psalm 119 opens in the reader at its first verse', async ({ page }) => {

@@ -26,10 +26,11 @@ test('list, detail, day and editor @main', async ({ page, t, captureScreen }) =>
   await pressButton(page, t('plans:catchUp'));
   for (const index of [0, 1, 2, 3]) await page.getByRole('checkbox').nth(index).click();
   await captureScreen('plans-day-done');
-  await pressButton(page, t('plans:day.continueCatchUp', { day: 2 }));
+  await pressButton(page, t('plans:day.next'));
   await page.getByRole('checkbox', { checked: false }).first().click();
   await captureScreen('plans-day');
   await pressButton(page, t('plans:day.openPlan'));
+  await page.getByText(t('plans:statistics.chapters')).scrollIntoViewIfNeeded();
   await captureScreen('plans-detail');
 
   await pressButton(page, t('plans:reschedule.action'));
@@ -50,6 +51,7 @@ test('custom plan', async ({ page, t, captureScreen }) => {
 
   await page.getByLabel('计划名称').fill('和周五晚上的青年团契一起慢慢读帖撒罗尼迦前书与登山宝训');
   await pressButton(page, '添加整卷');
+  await page.getByRole('radio', { name: '新约' }).click();
   await captureScreen('plans-book-picker');
   await pressButton(page, '帖撒罗尼迦前书');
   await pressButton(page, '添加一段');
@@ -96,6 +98,7 @@ test('reading, finishing, archiving and deleting', async ({ page, captureScreen 
 
   await pressButton(page, '归档计划');
   await captureScreen('plans-detail-archived');
+  await page.getByText('进度都还在').waitFor({ state: 'hidden' });
   await pressButton(page, '返回');
   await pressButton(page, '1 个计划');
   await captureScreen('plans-archive');

@@ -10,16 +10,21 @@ export function getPlanHref(planId: string): Href {
   return { pathname: '/plans/[id]', params: { id: planId } };
 }
 
+/** Links to the plan with its Reschedule sheet open. */
+export function getRescheduleHref(planId: string): Href {
+  return { pathname: '/plans/[id]', params: { id: planId, sheet: 'reschedule' } };
+}
+
 export function getPlanDayHref({ planId, index }: PlanDayKey): Href {
   return { pathname: '/plans/[id]/day/[index]', params: { id: planId, index } };
 }
 
 export function openPlan(planId: string): void {
-  router.push(getPlanHref(planId));
+  router.navigate(getPlanHref(planId));
 }
 
 export function openPlanDay(day: PlanDayKey): void {
-  router.push(getPlanDayHref(day));
+  router.navigate(getPlanDayHref(day));
 }
 
 /** Pushes the reader with the bar that marks the passage read. */
@@ -28,5 +33,5 @@ export function openPlanPassage(params: {
   dayIndex: number;
   passageIndex: number;
 }): void {
-  router.push({ pathname: '/passage', params });
+  router.navigate({ pathname: '/passage', params });
 }

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { jonahInTwoDays } from '../support/plans';
-import { pressControl } from '../support/render-app';
+import { advanceTime, pressControl } from '../support/render-app';
 import { renderPlan } from '../support/render-plan';
 
 test('checking one of two passages makes the day partial', async () => {
@@ -30,10 +30,21 @@ test('the reader marks each passage read and ends at the completed day', async (
 
   await pressControl('读完，继续');
   expect(screen.getByText(/约拿书2章1节/)).toBeOnTheScreen();
+  await advanceTime(1000);
   await pressControl('读完了');
 
   expect(screen.getByText('第 1 天读完了')).toBeVisible();
   expect((await getStoredPlan()).days[0].readFlags).toEqual([true, true]);
+});
+
+test('a double tap in the reader marks only one passage read', async () => {
+  const { getStoredPlan } = await renderPlan('/plans/:id/day/0', jonahInTwoDays);
+  await pressControl('开始阅读');
+
+  await pressControl(/^读完/);
+  await pressControl(/^读完/);
+
+  expect((await getStoredPlan()).days[0].readFlags).toEqual([true, false]);
 });
 
 test('Catch up leads through the unfinished days, oldest first, on their dates', async () => {
@@ -46,10 +57,10 @@ test('Catch up leads through the unfinished days, oldest first, on their dates',
   await pressControl('按原日期补读');
   await pressControl('箴言 1', 'checkbox');
   await pressControl('接着补读第 3 天');
-  await pressControl('箴言 3', 'checkbox');
+  await pressControl('读完了');
   await pressControl('接着读今天的经文');
 
-  expect(screen.getByRole('checkbox', { name: '箴言 4' })).not.toBeChecked();
+  expect(screen.getByText('第 4 天 · 1 / 1')).toBeVisible();
   expect((await getStoredPlan()).days.filter((day) => day.completedAt !== null)).toMatchObject([
     { scheduledDate: '2027-01-05' },
     { scheduledDate: '2027-01-06' },

@@ -36,7 +36,7 @@ test('a custom plan reads whole books in the chosen order and pace', async () =>
 
   expect(screen.getByText('两卷小书')).toBeVisible();
   expect(screen.getByText('约拿书 1–2')).toBeVisible();
-  expect(screen.getByLabelText('预计读完 1/11')).toBeVisible();
+  expect(screen.getByLabelText('预计读完 1月11日')).toBeVisible();
 });
 
 test('the preview follows a typed start, end and day count', async () => {

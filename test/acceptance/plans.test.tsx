@@ -14,14 +14,14 @@ test('acceptance check 6: three missed days are rescheduled from today', async (
   await pickDateTime(new Date(2027, 0, 5));
   await pressControl('开始计划');
   expect(listMissedDays()).toHaveLength(3);
-  expect(screen.getByLabelText('预计读完 2/4')).toBeVisible();
+  expect(screen.getByLabelText('预计读完 2月4日')).toBeVisible();
   expect(screen.getByText('重排后，将在2027年2月7日读完')).toBeVisible();
 
   await pressControl('从今天重排');
   await pressControl('确认重排');
 
   expect(screen.getByLabelText('1月8日，第 1 天，今天')).toBeVisible();
-  expect(screen.getByLabelText('预计读完 2/7')).toBeVisible();
+  expect(screen.getByLabelText('预计读完 2月7日')).toBeVisible();
   expect(listMissedDays()).toHaveLength(0);
   expect(screen.queryByText('从今天重排')).toBeNull();
 });
@@ -72,6 +72,15 @@ test('Today lists the plans that are due, and one opens its day', async () => {
   await pressControl(/今天 · 箴言 2/);
 
   expect(screen).toHavePathname(`/plans/${plan.id}/day/1`);
+});
+
+test('Today still lists a plan whose last date has passed unread', async () => {
+  const overrides = { ...jonahInTwoDays, startDate: '2027-01-05' };
+  const { plan } = await renderPlan('/', overrides, { 0: [true, true] });
+
+  await pressControl(/1 天待补读/);
+
+  expect(screen).toHavePathname(`/plans/${plan.id}`);
 });
 
 test('an unread day becomes missed at midnight', async () => {

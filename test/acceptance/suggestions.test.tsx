@@ -60,13 +60,12 @@ test('Busy with the plan day finished passes to the next rule', async () => {
   expect(screen.getByText('有 1 段经文等你温习')).toBeVisible();
 });
 
-test('three missed days open the plan to reschedule', async () => {
-  const missedPlan = factory.createPlan(3, 'proverbs31', 0);
-  await renderToday({ plans: [missedPlan] });
+test('three missed days open the Reschedule sheet of the plan', async () => {
+  await renderToday({ plans: [factory.createPlan(3, 'proverbs31', 0)] });
 
   await pressControl(/有 3 天还没读/);
 
-  expect(screen).toHavePathname(`/plans/${missedPlan.plan.id}`);
+  expect(screen.getByText(/还没读完的 31 天/)).toBeVisible();
 });
 
 test('the default suggestion opens the guided meditation of today', async () => {

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,7 @@ export function MissedDayActions({
 }: MissedDayActionsProps): ReactNode {
   const { t } = useTranslation('plans');
   const formatDate = useDateFormatter();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(useLocalSearchParams().sheet === 'reschedule');
   const rescheduledDays = useMemo(() => rescheduleUnreadDays(days, today), [days, today]);
   const newEndDate = formatDate(getDateSpan(rescheduledDays).endDate, 'full');
 

@@ -15,7 +15,7 @@ interface PaceFieldProps {
 }
 
 export function PaceField({ pace, error, onChange }: PaceFieldProps): ReactNode {
-  const { t } = useTranslation('plans');
+  const { t } = useTranslation(['plans', 'common']);
   return (
     <>
       <ChipGroup
@@ -28,6 +28,7 @@ export function PaceField({ pace, error, onChange }: PaceFieldProps): ReactNode 
         label={t(`editor.paceLabels.${pace.mode}`)}
         text={pace[pace.mode]}
         inputMode="numeric"
+        inputAccessoryViewButtonLabel={t('common:actions.done')}
         selectTextOnFocus
         error={error && t(`errors.${error.code}`, { limit: error.limit, maxPlanDays })}
         onChangeText={(text) => onChange({ ...pace, [pace.mode]: text })}

@@ -17,8 +17,6 @@ import { getPlanArtwork } from './plan-artwork';
 
 interface PlanCardProps {
   summary: PlanSummary;
-  /** Replaces the day count beside the name. */
-  trailing?: ReactNode;
   onPress: () => void;
 }
 
@@ -48,13 +46,13 @@ function DayCount({ summary }: { summary: PlanSummary }): ReactNode {
   const { plan, doneDayCount, missedDayCount } = summary;
   const isBehind = plan.status === 'active' && missedDayCount > 0;
   return (
-    <Text variant="secondary" color={isBehind ? 'primary' : 'textSecondary'} style={styles.count}>
+    <Text variant="secondary" color={isBehind ? 'primary' : 'textSecondary'}>
       {isBehind ? t('card.missed', { count: missedDayCount }) : `${doneDayCount} / ${plan.days}`}
     </Text>
   );
 }
 
-export function PlanCard({ summary, trailing, onPress }: PlanCardProps): ReactNode {
+export function PlanCard({ summary, onPress }: PlanCardProps): ReactNode {
   const { t } = useTranslation('plans');
   const statusLine = useStatusLine(summary);
   const { plan, doneDayCount } = summary;
@@ -63,11 +61,11 @@ export function PlanCard({ summary, trailing, onPress }: PlanCardProps): ReactNo
     <Card onPress={onPress} style={styles.card}>
       <Artwork preset={getPlanArtwork(plan.templateId)} style={styles.artwork} />
       <View style={styles.content}>
-        <View style={styles.row}>
-          <Text variant="strong" numberOfLines={2} style={styles.text}>
+        <View style={styles.header}>
+          <Text variant="strong" numberOfLines={2} style={styles.name}>
             {plan.name}
           </Text>
-          {trailing ?? <DayCount summary={summary} />}
+          <DayCount summary={summary} />
         </View>
         <View style={styles.row}>
           {statusLine.isDone && <Icon name="check" size={14} color="success" />}
@@ -85,7 +83,8 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   artwork: { width: 68, height: 68, borderRadius: radii.control },
   content: { flex: 1, gap: spacing.xs },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
-  count: { maxWidth: '45%', textAlign: 'right' },
 });

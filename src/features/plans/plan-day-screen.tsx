@@ -21,6 +21,10 @@ import { PassageChecklist } from './passage-checklist';
 import { PlanDayHero } from './plan-day-hero';
 import { PlanRoute } from './plan-route';
 
+function openUnreadPassage({ planId, index, readFlags }: PlanDay): void {
+  openPlanPassage({ planId, dayIndex: index, passageIndex: readFlags.indexOf(false) });
+}
+
 /** After `day` is done, the action leads through the missed and due days, oldest first. */
 function useMainAction(
   days: readonly PlanDay[],
@@ -30,10 +34,9 @@ function useMainAction(
   const today = useToday();
 
   if (!isDayDone(day)) {
-    const passageIndex = day.readFlags.indexOf(false);
     return {
       label: t(day.readFlags.includes(true) ? 'day.resume' : 'day.start'),
-      onPress: () => openPlanPassage({ planId: day.planId, dayIndex: day.index, passageIndex }),
+      onPress: () => openUnreadPassage(day),
     };
   }
 
@@ -45,7 +48,10 @@ function useMainAction(
       nextDay.scheduledDate === today
         ? t('day.continueToday')
         : t('day.continueCatchUp', { day: nextDay.index + 1 }),
-    onPress: () => router.setParams({ index: nextDay.index }),
+    onPress: () => {
+      router.setParams({ index: nextDay.index });
+      openUnreadPassage(nextDay);
+    },
   };
 }
 

@@ -121,7 +121,7 @@ export function PlanEditor({
       <ScreenFooter>
         <Button
           label={t(original ? 'editor.save' : 'editor.create')}
-          isBusy={isPending}
+          isBusy={isPending || isSuccess}
           onPress={submitDraft}
         />
       </ScreenFooter>

@@ -24,7 +24,7 @@ export function PlanMenu({ plan, onChangeStatus, onDelete }: PlanMenuProps): Rea
 
   const openEditor = (): void => {
     closeOverlay();
-    router.push({ pathname: '/plans/[id]/edit', params: { id: plan.id } });
+    router.navigate({ pathname: '/plans/[id]/edit', params: { id: plan.id } });
   };
 
   const toggleStatus = (): void => {

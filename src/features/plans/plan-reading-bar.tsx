@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,12 +15,25 @@ import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import { playCompletionHaptic, playSelectionHaptic } from '@/lib/haptics';
 import { getPlanDayHref } from '@/lib/plan-navigation';
 
+const doubleTapIntervalMs = 500;
+
+/** Returns true for `doubleTapIntervalMs` after `passageIndex` changes. */
+function useHasJustAdvanced(passageIndex: number): boolean {
+  const [debouncedIndex, setDebouncedIndex] = useState(passageIndex);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedIndex(passageIndex), doubleTapIntervalMs);
+    return () => clearTimeout(timer);
+  }, [passageIndex]);
+  return debouncedIndex !== passageIndex;
+}
+
 /** Marks the passage read, then sets the route's `passageIndex` or returns to Plan Day. */
 export function PlanReadingBar({ position }: { position: PlanPosition }): ReactNode {
   const { t } = useTranslation('plans');
   const { formatRange } = useReferenceFormatter();
   const { data: day } = usePlanDay(position);
   const { mutate: setReadFlag } = useSetReadFlag();
+  const hasJustAdvanced = useHasJustAdvanced(position.passageIndex);
   const passage = day?.passages[position.passageIndex];
   if (!day || !passage) return null;
 
@@ -53,6 +67,7 @@ export function PlanReadingBar({ position }: { position: PlanPosition }): ReactN
         <Button
           icon="check"
           label={t(nextPassageIndex === undefined ? 'reading.finish' : 'reading.continue')}
+          disabled={hasJustAdvanced}
           style={styles.button}
           onPress={() => setReadFlag({ position, isRead: true }, { onSuccess: continueReading })}
         />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { ViewProps } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
@@ -19,9 +20,16 @@ interface PlanStatisticsProps {
   today: CalendarDate;
 }
 
-function StatisticTile({ value, label }: { value: string | number; label: string }): ReactNode {
+interface StatisticTileProps extends Pick<ViewProps, 'style'> {
+  value: string | number;
+  label: string;
+}
+
+/** Only the digits of `value` have the full size, so that a date such as 12月31日 fits. */
+function StatisticTile({ value, label, style }: StatisticTileProps): ReactNode {
+  const parts = String(value).match(/\d+|\D+/g) ?? [];
   return (
-    <Card accessible role="summary" aria-label={`${label} ${value}`} style={styles.tile}>
+    <Card accessible role="summary" aria-label={`${label} ${value}`} style={[styles.tile, style]}>
       <Text
         variant="title"
         color="primary"
@@ -29,7 +37,15 @@ function StatisticTile({ value, label }: { value: string | number; label: string
         adjustsFontSizeToFit
         style={styles.value}
       >
-        {value}
+        {parts.map((part, index) =>
+          /\d/.test(part) ? (
+            part
+          ) : (
+            <Text key={index} variant="title" color="primary" style={[styles.value, styles.unit]}>
+              {part}
+            </Text>
+          )
+        )}
       </Text>
       <Text
         variant="secondary"
@@ -65,14 +81,25 @@ export function PlanStatistics({ days, missedDayCount, today }: PlanStatisticsPr
       ) : (
         <StatisticTile value={doneDayCount} label={t('statistics.doneDays')} />
       )}
-      <StatisticTile value={formatDate(endDate, 'numericMonthDay')} label={getEndDateLabel()} />
+      <StatisticTile
+        value={formatDate(endDate, 'monthDay')}
+        label={getEndDateLabel()}
+        style={styles.dateTile}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  tile: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  dateTile: { minWidth: 96 },
   value: { fontSize: 24, lineHeight: 34, textAlign: 'center' },
+  unit: { fontSize: 14 },
   label: { textAlign: 'center' },
 });

@@ -23,7 +23,7 @@ import { PlanCard } from './plan-card';
 import { TemplateCard } from './template-card';
 
 function openNewPlan(templateId?: PlanTemplateId): void {
-  router.push({ pathname: '/plans/new', params: { templateId } });
+  router.navigate({ pathname: '/plans/new', params: { templateId } });
 }
 
 function ActivePlans({ summaries }: { summaries: PlanSummary[] }): ReactNode {
@@ -96,7 +96,7 @@ export function PlansScreen(): ReactNode {
                 tone="accent"
                 title={t('archive.title')}
                 description={t('archive.count', { count: archivedCount })}
-                onPress={() => router.push('/plans/archive')}
+                onPress={() => router.navigate('/plans/archive')}
               />
             )}
           </ScreenScrollView>

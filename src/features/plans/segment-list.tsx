@@ -98,7 +98,11 @@ export function SegmentList({ segments, error, onChange }: SegmentListProps): Re
       {picker && (
         <SegmentPicker
           target={picker.target}
-          currentChapter={segments[picker.index]?.[picker.target === 'toRef' ? 'toRef' : 'fromRef']}
+          currentChapter={
+            picker.target === 'book'
+              ? segments.at(-1)?.toRef
+              : segments[picker.index]?.[picker.target]
+          }
           onSelect={(selection, isComplete) => applySelection(picker, selection, isComplete)}
           onClose={() => setPicker(null)}
         />

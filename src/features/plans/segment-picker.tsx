@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 
+import { ChipGroup } from '@/components/chip-group';
 import { TabHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { BookGrid } from '@/components/picker/book-grid';
@@ -9,7 +11,7 @@ import { ReferencePicker } from '@/components/picker/reference-picker';
 import { Screen, ScreenScrollView } from '@/components/screen';
 import type { PlanSegment } from '@/data/plans/plan';
 import { countVerses, createBookSegment, createRangeSegment } from '@/data/plans/plan-passages';
-import { testaments } from '@/lib/scripture/books';
+import { getTestament, testaments } from '@/lib/scripture/books';
 import type { ChapterReference } from '@/lib/scripture/reference';
 
 export type PickerTarget = 'book' | keyof PlanSegment;
@@ -22,20 +24,32 @@ interface SegmentPickerProps {
   onClose: () => void;
 }
 
-function WholeBookPicker({ onSelect }: { onSelect: (book: number) => void }): ReactNode {
+interface WholeBookPickerProps {
+  /** Selects the testament that is shown first. */
+  initialBook?: number;
+  onSelect: (book: number) => void;
+}
+
+function WholeBookPicker({ initialBook = 1, onSelect }: WholeBookPickerProps): ReactNode {
+  const { t } = useTranslation('picker');
+  const [testament, setTestament] = useState(getTestament(initialBook));
   return (
     <ScreenScrollView>
-      {testaments.map((testament) => (
-        <View key={testament}>
-          <BookGrid
-            testament={testament}
-            expandedBook={null}
-            renderChapters={() => null}
-            onExpandedLayout={() => undefined}
-            onToggleBook={onSelect}
-          />
-        </View>
-      ))}
+      <View>
+        <ChipGroup
+          values={testaments}
+          selectedValue={testament}
+          getLabel={(value) => t(`testaments.${value}`)}
+          onSelect={setTestament}
+        />
+        <BookGrid
+          testament={testament}
+          expandedBook={null}
+          renderChapters={() => null}
+          onExpandedLayout={() => undefined}
+          onToggleBook={onSelect}
+        />
+      </View>
     </ScreenScrollView>
   );
 }
@@ -63,7 +77,7 @@ export function SegmentPicker({
           <IconButton icon="x" label={t('common:actions.close')} onPress={onClose} />
         </TabHeader>
         {target === 'book' ? (
-          <WholeBookPicker onSelect={selectBook} />
+          <WholeBookPicker initialBook={currentChapter?.book} onSelect={selectBook} />
         ) : (
           <ReferencePicker
             key={target}

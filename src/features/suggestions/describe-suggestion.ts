@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/icon';
 import type { Tone } from '@/components/icon-badge';
 import type { Suggestion } from '@/data/suggestions/suggestion';
-import { getPlanDayHref, getPlanHref } from '@/lib/plan-navigation';
+import { getPlanDayHref, getRescheduleHref } from '@/lib/plan-navigation';
 
 interface SuggestionDescription {
   icon: IconName;
@@ -41,7 +41,7 @@ export function describeSuggestion(
         tone: 'primary',
         title: t('reschedule.title', { plan: suggestion.plan.name }),
         reason: t('reschedule.reason', { count: suggestion.plan.missedDayCount }),
-        href: getPlanHref(suggestion.plan.id),
+        href: getRescheduleHref(suggestion.plan.id),
       };
     case 'memoryReview':
       return {

@@ -25,7 +25,7 @@ export function SuggestionCard(): ReactNode {
   const { icon, tone, title, reason, href } = describeSuggestion(suggestion, t);
 
   const openSuggestion = (): void => {
-    router.push(href);
+    router.navigate(href);
     markHandled(suggestion.kind);
   };
 

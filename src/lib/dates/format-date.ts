@@ -6,7 +6,6 @@ import type { CalendarDate } from './calendar-date';
 const dateFormats = {
   full: { year: 'numeric', month: 'long', day: 'numeric' },
   monthDay: { month: 'short', day: 'numeric' },
-  numericMonthDay: { month: 'numeric', day: 'numeric' },
   yearMonth: { year: 'numeric', month: 'long' },
   weekday: { weekday: 'long' },
   narrowWeekday: { weekday: 'narrow' },
