@@ -28,6 +28,7 @@ test('More and Settings states', async ({ page, captureScreen }) => {
   await captureScreen('settings-script');
   await page.getByRole('radio', { name: '简体', exact: true }).click();
   await page.getByRole('button', { name: '每日提醒' }).click();
+  await captureScreen('settings-reminder-time');
   await page.getByRole('button', { name: '完成' }).click();
   await captureScreen('settings-permission-denied');
 

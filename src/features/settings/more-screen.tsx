@@ -13,7 +13,7 @@ import { ToolGrid } from './tool-grid';
 import { UserStatusCard } from './user-status-card';
 
 export function MoreScreen(): ReactNode {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'downloads', 'backup']);
   const isExportOverdue = useIsExportOverdue();
 
   return (
@@ -25,23 +25,27 @@ export function MoreScreen(): ReactNode {
           <Notice
             icon="hard-drive"
             message={t('more.exportNotice')}
-            action={{ label: t('more.exportAction'), onPress: () => router.push('/backup') }}
+            action={{ label: t('more.exportAction'), onPress: () => router.navigate('/backup') }}
           />
         )}
         <UserStatusCard />
         <ListCard>
           <ListRow
             icon="download"
-            title={t('more.downloads')}
-            onPress={() => router.push('/downloads')}
+            title={t('downloads:title')}
+            onPress={() => router.navigate('/downloads')}
           />
           <ListRow
             icon="hard-drive"
-            title={t('more.backup')}
-            onPress={() => router.push('/backup')}
+            title={t('backup:title')}
+            onPress={() => router.navigate('/backup')}
           />
-          <ListRow icon="settings" title={t('title')} onPress={() => router.push('/settings')} />
-          <ListRow icon="info" title={t('about.title')} onPress={() => router.push('/about')} />
+          <ListRow
+            icon="settings"
+            title={t('title')}
+            onPress={() => router.navigate('/settings')}
+          />
+          <ListRow icon="info" title={t('about.title')} onPress={() => router.navigate('/about')} />
         </ListCard>
       </ScreenScrollView>
     </Screen>

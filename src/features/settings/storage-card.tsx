@@ -24,7 +24,7 @@ export function StorageCard(): ReactNode {
             icon="headphones"
             title={t('storage.audio')}
             value={formatByteCount(audioByteCount)}
-            onPress={() => router.push('/downloads')}
+            onPress={() => router.navigate('/downloads')}
           />
         </ListCard>
       )}

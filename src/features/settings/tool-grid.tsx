@@ -23,7 +23,7 @@ interface ToolTileProps {
 
 function ToolTile({ href, icon, tone, title, description }: ToolTileProps): ReactNode {
   return (
-    <Card style={styles.tile} onPress={() => router.push(href)}>
+    <Card style={styles.tile} onPress={() => router.navigate(href)}>
       <IconBadge icon={icon} tone={tone} />
       <View>
         <Text variant="strong">{title}</Text>

@@ -46,7 +46,7 @@ function TopicPassages({ topic, group, groupIndex }: TopicLocation): ReactNode {
           <Button
             icon="feather"
             label={t('writePrayer')}
-            onPress={() => router.push('/prayers/new')}
+            onPress={() => router.navigate('/prayers/new')}
           />
         </ScreenFooter>
       )}

@@ -28,7 +28,7 @@ function TopicGroupCard({ group, index }: { group: TopicGroup; index: number }):
           <Chip
             key={id}
             label={title}
-            onPress={() => router.push({ pathname: '/topics/[id]', params: { id } })}
+            onPress={() => router.navigate({ pathname: '/topics/[id]', params: { id } })}
           />
         ))}
       </View>
