@@ -27,7 +27,7 @@ beforeEach(() => {
 afterEach(() => rmSync(directory, { recursive: true }));
 
 describe('buildIfStale', () => {
-  it('skips a step whose files are unchanged', async () => {
+  test('skips a step whose files are unchanged', async () => {
     const step = await createBuiltStep();
 
     await buildIfStale(step);
@@ -35,7 +35,7 @@ describe('buildIfStale', () => {
     expect(step.build).toHaveBeenCalledTimes(1);
   });
 
-  it.each(['inputs/a', 'inputs/b', 'output'])('rebuilds after a write to %s', async (name) => {
+  test.each(['inputs/a', 'inputs/b', 'output'])('rebuilds after a write to %s', async (name) => {
     const step = await createBuiltStep();
     writeFileAtomically(getPath(name), 'second');
 

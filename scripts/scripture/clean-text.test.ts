@@ -5,13 +5,14 @@ function createRow(text: string, reference = {}) {
 }
 
 describe('cleanSourceRows', () => {
-  it.each([
+  test.each([
     ['甲 乙\u3000神', '甲乙神'],
     ['甲&lt;WAHb&gt;乙］﹞', '甲乙'],
     ['甲・乙．丙•丁‧戊', '甲·乙·丙·丁·戊'],
     ['甲...乙....', '甲……乙……'],
     ['甚么彷佛大麻疯', '什么仿佛大麻风'],
     ['锻链锁链銹', '锻炼锁链锈'],
+    ['硷地了望楼', '碱地瞭望楼'],
     ['甲你―们', '甲―你们'],
     ['按着名', '按着名'],
     ['（甲）乙', '（甲）乙'],
@@ -19,13 +20,13 @@ describe('cleanSourceRows', () => {
     expect(cleanSourceRows([createRow(text)])).toMatchObject([{ simplified: { text: expected } }]);
   });
 
-  it('restores 著 in a listed verse', () => {
+  test('restores 著 in a listed verse', () => {
     const verses = cleanSourceRows([createRow('最着名', { book: 30, chapter: 6 })]);
 
     expect(verses).toMatchObject([{ simplified: { text: '最著名' } }]);
   });
 
-  it('extends a verse over the placeholder rows that follow it', () => {
+  test('extends a verse over the placeholder rows that follow it', () => {
     const rows = ['甲', 'a', '并入上节', '乙'].map((text, index) =>
       createRow(text, { verse: index + 1 })
     );
@@ -36,7 +37,7 @@ describe('cleanSourceRows', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['（甲。）乙（细拉）', { title: '甲', text: '乙（细拉）' }],
     ['（甲）。乙', { title: '甲', text: '乙' }],
     ['（甲（丙）丁。）乙', { title: '甲（丙）丁', text: '乙' }],
@@ -48,7 +49,7 @@ describe('cleanSourceRows', () => {
 });
 
 describe('buildCharacterMap', () => {
-  it('pairs the characters that differ between the sources', () => {
+  test('pairs the characters that differ between the sources', () => {
     const row = { ...createRow('爱甚么'), traditional: '愛 甚麼' };
 
     expect(Object.fromEntries(buildCharacterMap([row]))).toEqual({ 愛: '爱', 麼: '么' });

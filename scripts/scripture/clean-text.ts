@@ -44,7 +44,9 @@ function correctSimplifiedSpelling(text: string, reference: VerseReference): str
     .replace(/彷佛/g, '仿佛')
     .replace(/大麻疯/g, '大麻风')
     .replace(/([锻精])链/g, '$1炼')
-    .replace(/銹/g, '锈');
+    .replace(/銹/g, '锈')
+    .replace(/硷/g, '碱')
+    .replace(/了望(?=[楼台])/g, '瞭望');
   return misconvertedVerses.has(formatVerse(reference, 'english'))
     ? modernText.replace(/着(?=[名书])/, '著')
     : modernText;

@@ -53,7 +53,7 @@ beforeEach(() => {
 afterEach(() => rmSync(directory, { recursive: true }));
 
 describe('openInstalledScripture', () => {
-  it('copies the bundled database on the first call only', async () => {
+  test('copies the bundled database on the first call only', async () => {
     await installAndExecute('a');
 
     expect(await openAndCountVerses('a', { copyBundledDatabase: copyPartially })).toEqual([
@@ -61,7 +61,7 @@ describe('openInstalledScripture', () => {
     ]);
   });
 
-  it('repeats an interrupted copy', async () => {
+  test('repeats an interrupted copy', async () => {
     await expect(openAndCountVerses('a', { copyBundledDatabase: copyPartially })).rejects.toThrow(
       'interrupted'
     );
@@ -69,7 +69,7 @@ describe('openInstalledScripture', () => {
     expect(await openAndCountVerses('a')).toEqual([chinese]);
   });
 
-  it.each([0, 100_000])(
+  test.each([0, 100_000])(
     'replaces an installed file that is truncated to %i bytes',
     async (byteCount) => {
       await installAndExecute('a');
@@ -81,19 +81,19 @@ describe('openInstalledScripture', () => {
 });
 
 describe('openInstalledScripture with a new content hash', () => {
-  it('carries the English text over', async () => {
+  test('carries the English text over', async () => {
     await installAndExecute('a', installEnglishSql);
 
     expect(await openAndCountVerses('b')).toEqual([chinese, english]);
   });
 
-  it('drops a partly installed English text', async () => {
+  test('drops a partly installed English text', async () => {
     await installAndExecute('a', insertEnglishVerseSql);
 
     expect(await openAndCountVerses('b')).toEqual([chinese]);
   });
 
-  it('keeps the English text through an interrupted update', async () => {
+  test('keeps the English text through an interrupted update', async () => {
     await installAndExecute('a', installEnglishSql);
     await expect(openAndCountVerses('b', { copyBundledDatabase: copyPartially })).rejects.toThrow(
       'interrupted'
@@ -102,7 +102,7 @@ describe('openInstalledScripture with a new content hash', () => {
     expect(await openAndCountVerses('b')).toEqual([chinese, english]);
   });
 
-  it('deletes the previous file and abandoned copies', async () => {
+  test('deletes the previous file and abandoned copies', async () => {
     await installAndExecute('a');
     await expect(openAndCountVerses('b', { copyBundledDatabase: copyPartially })).rejects.toThrow(
       'interrupted'
@@ -113,7 +113,7 @@ describe('openInstalledScripture with a new content hash', () => {
     expect(readdirSync(directory)).toEqual(['scripture-c.db', 'scripture-registry.db']);
   });
 
-  it('succeeds when the previous file is corrupt', async () => {
+  test('succeeds when the previous file is corrupt', async () => {
     await installAndExecute('a', installEnglishSql);
     writeFileSync(getPath('scripture-a.db'), 'not a database');
 

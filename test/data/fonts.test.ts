@@ -36,7 +36,7 @@ function findMissingCharacters(fontName: string, text: string) {
 }
 
 describe.each(['400Regular', '700Bold'])('weight %s', (weight) => {
-  it.each([
+  test.each([
     ['NotoSerifSC', 'zh-Hans', 'simplified'],
     ['NotoSerifSC', 'zh-Hant', 'traditional'],
     ['NotoSerifTC', 'zh-Hant', 'traditional'],
@@ -46,14 +46,14 @@ describe.each(['400Regular', '700Bold'])('weight %s', (weight) => {
     expect(findMissingCharacters(`${family}_${weight}`, text)).toEqual([]);
   });
 
-  it('of Literata covers all English text, apart from the Chinese that it quotes', async () => {
+  test('of Literata covers all English text, apart from the Chinese that it quotes', async () => {
     const text = (await getBundledText('en', 'english')).replace(/[\u3000-\uffef]/g, '');
 
     expect(findMissingCharacters(`Literata_${weight}`, text)).toEqual([]);
   });
 });
 
-it('keeps the database and the fonts within 26 MB', () => {
+test('keeps the database and the fonts within 26 MB', () => {
   const fontPaths = readdirSync(fontDirectory).map((name) => path.join(fontDirectory, name));
 
   const byteCount = [bundledDatabasePath, ...fontPaths].reduce(

@@ -24,7 +24,7 @@ async function findReferences(pattern: RegExp, script: Script = 'simplified') {
     .map((verse) => formatVerse(verse, 'english'));
 }
 
-it('has 66 books, 1,189 chapters and 31,032 verses', async () => {
+test('has 66 books, 1,189 chapters and 31,032 verses', async () => {
   const counts = await database.getFirst(
     `SELECT count(DISTINCT book) AS books, count(DISTINCT book || ':' || chapter) AS chapters,
        count(*) AS verses FROM verses`
@@ -33,7 +33,7 @@ it('has 66 books, 1,189 chapters and 31,032 verses', async () => {
   expect(counts).toEqual({ books: 66, chapters: 1189, verses: 31032 });
 });
 
-it('agrees with the committed verse counts', async () => {
+test('agrees with the committed verse counts', async () => {
   const chapters = await database.getAll<{ verseCount: number }>(
     'SELECT max(verse_end) AS verseCount FROM verses GROUP BY book, chapter ORDER BY book, chapter'
   );
@@ -41,7 +41,7 @@ it('agrees with the committed verse counts', async () => {
   expect(chapters.map(({ verseCount }) => verseCount)).toEqual(verseCounts.flat());
 });
 
-it('agrees with the committed merged ranges', async () => {
+test('agrees with the committed merged ranges', async () => {
   const verses = await getAllVerses('simplified');
 
   expect(verses.filter(({ verse, verseEnd }) => verseEnd > verse).map(getVerseRange)).toEqual(
@@ -50,7 +50,7 @@ it('agrees with the committed merged ranges', async () => {
 });
 
 describe.each(scripts)('the %s text', (script) => {
-  it.each([
+  test.each([
     ['empty verse', /^$/],
     ['whitespace', /\s/],
     ['placeholder', /[并併]入上[节節]|示例[经經]文/],
@@ -61,24 +61,24 @@ describe.each(scripts)('the %s text', (script) => {
     expect(await findReferences(pattern, script)).toEqual([]);
   });
 
-  it('has 116 psalm titles', async () => {
+  test('has 116 psalm titles', async () => {
     const verses = await getAllVerses(script);
 
     expect(verses.filter(({ title }) => title !== null)).toHaveLength(116);
   });
 
-  it("keeps text in every verse when translators' notes are removed", async () => {
+  test("keeps text in every verse when translators' notes are removed", async () => {
     const verses = await getAllVerses(script);
 
     expect(verses.filter(({ text }) => removeTranslatorNotes(text) === '')).toEqual([]);
   });
 });
 
-it('has modern spellings in the simplified text', async () => {
-  expect(await findReferences(/甚么|彷佛|麻疯|[锻精]链|銹/)).toEqual([]);
+test('has modern spellings in the simplified text', async () => {
+  expect(await findReferences(/甚么|彷佛|麻疯|[锻精]链|銹|硷|了望/)).toEqual([]);
 });
 
-it('restores 著 in five simplified verses only', async () => {
+test('restores 著 in five simplified verses only', async () => {
   expect(await findReferences(/著/)).toEqual([
     '1 Chronicles 8:28',
     '1 Chronicles 9:34',
@@ -88,7 +88,7 @@ it('restores 著 in five simplified verses only', async () => {
   ]);
 });
 
-it('keeps the nested brackets in the title of Psalm 120', async () => {
+test('keeps the nested brackets in the title of Psalm 120', async () => {
   const [firstVerse] = await getChapterVerses(database, { book: 19, chapter: 120 }, 'simplified');
 
   expect(firstVerse?.title).toMatch(/^上行（.+）之诗$/);

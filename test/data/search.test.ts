@@ -32,7 +32,7 @@ async function getSearchableTexts(script: Script) {
 }
 
 describe.each(cases)('the query "$query"', ({ query, ...expected }) => {
-  it('has the expected counts and first match', async () => {
+  test('has the expected counts and first match', async () => {
     const { matches, verses } = await runSearch(query);
 
     expect({
@@ -42,14 +42,14 @@ describe.each(cases)('the query "$query"', ({ query, ...expected }) => {
     }).toMatchObject(expected);
   });
 
-  it.each(scripts)('marks a hit in each %s result', async (script) => {
+  test.each(scripts)('marks a hit in each %s result', async (script) => {
     const { segments } = await runSearch(query, script);
 
     expect(segments.filter((result) => !result.some(({ isHit }) => isHit))).toEqual([]);
   });
 });
 
-it.each([
+test.each([
   ['該撒', '凯撒'],
   ['推羅', '泰尔'],
   ['大馬色', '大马士革'],
@@ -58,6 +58,7 @@ it.each([
   ['衆人', '众人'],
   ['羊羣', '羊群'],
   ['甚麽', '什么'],
+  ['鹼地', '碱地'],
 ])('finds the same verses for %s as for %s', async (variant, spelling) => {
   const expected = await runSearch(spelling);
 
@@ -67,7 +68,7 @@ it.each([
   expect(matches).toEqual(expected.matches);
 });
 
-it('normalizes both scripts of every verse to the same text', async () => {
+test('normalizes both scripts of every verse to the same text', async () => {
   const normalizeText = await loadTextNormalizer(database);
   const expectedTexts = (await getSearchableTexts('simplified')).map(normalizeText);
 
@@ -76,7 +77,7 @@ it('normalizes both scripts of every verse to the same text', async () => {
   expect(texts.filter((text, index) => text !== expectedTexts[index])).toEqual([]);
 });
 
-it('lists every punctuation mark of the text in versePunctuation', async () => {
+test('lists every punctuation mark of the text in versePunctuation', async () => {
   const text = (await getSearchableTexts('simplified')).join('');
 
   expect(new Set(text.match(/[^\p{L}\p{ASCII}]/gu))).toEqual(new Set(versePunctuation));

@@ -40,40 +40,40 @@ afterEach(() => {
 });
 
 describe('loadSourceFile', () => {
-  it('prefers the local copy to a download', async () => {
+  test('prefers the local copy to a download', async () => {
     writeFileSync(path.join(directory, 'cus.json'), content);
 
     expect(await loadText()).toBe(content);
     expect(sendResponse).not.toHaveBeenCalled();
   });
 
-  it('downloads once, then reads the cache', async () => {
+  test('downloads once, then reads the cache', async () => {
     await loadText();
 
     expect(await loadText()).toBe(content);
     expect(sendResponse).toHaveBeenCalledTimes(1);
   });
 
-  it('rejects a local copy with another checksum', async () => {
+  test('rejects a local copy with another checksum', async () => {
     writeFileSync(path.join(directory, 'cus.json'), 'modified');
 
     await expect(loadText()).rejects.toThrow(/SHA-256 of .*cus\.json/);
   });
 
-  it('does not cache a download with another checksum', async () => {
+  test('does not cache a download with another checksum', async () => {
     sendResponse.mockImplementation((response) => response.end('modified'));
 
     await expect(loadText()).rejects.toThrow('SHA-256');
     expect(existsSync(path.join(directory, 'cache'))).toBe(false);
   });
 
-  it('names the URL and the variable after an HTTP error', async () => {
+  test('names the URL and the variable after an HTTP error', async () => {
     sendResponse.mockImplementation((response) => response.writeHead(503).end());
 
     await expect(loadText()).rejects.toThrow(new RegExp(`${url}.*503.*SCRIPTURE_SOURCE_DIRECTORY`));
   });
 
-  it('times out when the response stalls', async () => {
+  test('times out when the response stalls', async () => {
     sendResponse.mockImplementation((response) => response.write('{'));
 
     await expect(loadText(50)).rejects.toThrow('no data for 50 ms');

@@ -4,7 +4,7 @@ import { getChapterVerses, getRangeVerses, getVersesByRange } from './verse-quer
 const psalm23 = { book: 19, chapter: 23 };
 
 describe('getChapterVerses', () => {
-  it.each([
+  test.each([
     ['simplified', { title: '大卫的诗', text: '耶和华是我的牧者，我必不致缺乏。' }],
     ['traditional', { title: '大衛的詩', text: '耶和華是我的牧者，我必不致缺乏。' }],
   ] as const)('returns the %s title apart from the text', async (script, expected) => {
@@ -13,7 +13,7 @@ describe('getChapterVerses', () => {
     expect(firstVerse).toEqual({ ...psalm23, verse: 1, verseEnd: 1, ...expected });
   });
 
-  it('excludes the English text', async () => {
+  test('excludes the English text', async () => {
     const database = openStandInDatabase();
     await database.run(
       `INSERT INTO verses (translation, book, chapter, verse, verse_end, text)
@@ -25,7 +25,7 @@ describe('getChapterVerses', () => {
 });
 
 describe('getRangeVerses', () => {
-  it('resolves a verse inside a merged range', async () => {
+  test('resolves a verse inside a merged range', async () => {
     const range = { book: 19, chapter: 8, verseStart: 7, verseEnd: 7 };
 
     const verses = await getRangeVerses(openStandInDatabase(), range, 'simplified');
@@ -35,7 +35,7 @@ describe('getRangeVerses', () => {
 });
 
 describe('getVersesByRange', () => {
-  it('returns the verses of overlapping ranges in the order of the ranges', async () => {
+  test('returns the verses of overlapping ranges in the order of the ranges', async () => {
     const ranges = [
       { book: 43, chapter: 3, verseStart: 16, verseEnd: 17 },
       { ...psalm23, verseStart: 2, verseEnd: 2 },

@@ -27,5 +27,6 @@ export function createTextNormalizer(characterMap: Iterable<[string, string]>): 
       .replace(/彷/g, '仿')
       .replace(/麻疯/g, '麻风')
       .replace(/([锻精])链/g, '$1炼')
-      .replace(/銹/g, '锈');
+      .replace(/銹/g, '锈')
+      .replace(/硷/g, '碱');
 }

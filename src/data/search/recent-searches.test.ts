@@ -8,15 +8,15 @@ async function addSearches(queries) {
 }
 
 describe('addRecentSearch', () => {
-  it('moves a repeated query to the front', async () => {
+  test('moves a repeated query to the front', async () => {
     expect(await addSearches(['爱', '恩典', ' 爱 '])).toEqual(['爱', '恩典']);
   });
 
-  it('keeps the newest ten queries', async () => {
+  test('keeps the newest ten queries', async () => {
     expect(await addSearches('〇一二三四五六七八九十')).toEqual(Array.from('十九八七六五四三二一'));
   });
 
-  it('ignores a blank query', async () => {
+  test('ignores a blank query', async () => {
     expect(await addSearches(['\u3000'])).toEqual([]);
   });
 });

@@ -14,7 +14,7 @@ function markHits(text: string, keywords: string[]) {
 }
 
 describe('splitHits', () => {
-  it.each([
+  test.each([
     ['every occurrence', '甲乙丙甲乙', ['甲乙'], '[甲乙]丙[甲乙]'],
     ['the displayed spelling', '愛甚麼呢', ['爱什么'], '[愛甚麼]呢'],
     ['overlapping keywords as one hit', '甲乙丙丁', ['甲乙', '乙丙'], '[甲乙丙]丁'],
@@ -24,7 +24,7 @@ describe('splitHits', () => {
     expect(markHits(text, keywords)).toBe(expected);
   });
 
-  it('treats any keyword as literal text', () => {
+  test('treats any keyword as literal text', () => {
     fc.assert(
       fc.property(fc.string({ minLength: 1 }), (keyword) => {
         expect(markHits(`甲${keyword}乙`, [normalizeText(keyword)])).toBe(`甲[${keyword}]乙`);

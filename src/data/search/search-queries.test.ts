@@ -18,7 +18,7 @@ async function findReferences(query: string) {
 }
 
 describe('searchVerseIds', () => {
-  it.each([
+  test.each([
     ['one character', '爱', ['Psalm 23:6', 'John 3:16', 'Romans 8:28']],
     ['traditional characters', '神愛世人', ['John 3:16']],
     ['an older spelling', '上帝爱世人', ['John 3:16']],
@@ -31,7 +31,7 @@ describe('searchVerseIds', () => {
     expect(await findReferences(query)).toEqual(expected);
   });
 
-  it.each(['', '，', 'love', 'John 3', '电脑', '爱%', '神_', "爱'", '"爱"', '爱\\', '爱😀'])(
+  test.each(['', '，', 'love', 'John 3', '电脑', '爱%', '神_', "爱'", '"爱"', '爱\\', '爱😀'])(
     'finds nothing for "%s"',
     async (query) => {
       expect(await findReferences(query)).toEqual([]);

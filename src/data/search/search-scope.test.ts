@@ -11,7 +11,7 @@ describe('countMatches', () => {
     { book: 66, chapter: 22, verse: 21 },
   ];
 
-  it.each([
+  test.each([
     ['all', 5],
     ['old', 2],
     ['new', 3],
@@ -25,7 +25,7 @@ describe('countMatches', () => {
 });
 
 describe('getPageVerseIds', () => {
-  it('divides the matches of many books into pages of 50', () => {
+  test('divides the matches of many books into pages of 50', () => {
     const verseIds = Array.from({ length: 120 }, (_, index) => index * 25 + 1);
     const matches = groupMatchesByBook(verseIds);
 
