@@ -1,17 +1,17 @@
 import { formatChapter, formatRange, formatVerse } from './format-reference';
 
 describe('reference formatting', () => {
-  it('joins the verses of a range with an en dash', () => {
+  test('joins the verses of a range with an en dash', () => {
     const range = { book: 46, chapter: 13, verseStart: 4, verseEnd: 7 };
 
     expect(formatRange(range, 'traditional')).toBe('哥林多前書 13:4–7');
   });
 
-  it('abbreviates the book in the short form', () => {
+  test('abbreviates the book in the short form', () => {
     expect(formatVerse({ book: 45, chapter: 8, verse: 28 }, 'simplified', 'short')).toBe('罗 8:28');
   });
 
-  it('names one psalm in the singular in English', () => {
+  test('names one psalm in the singular in English', () => {
     expect(formatChapter({ book: 19, chapter: 23 }, 'english')).toBe('Psalm 23');
   });
 });

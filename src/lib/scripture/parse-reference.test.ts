@@ -9,11 +9,11 @@ function parseToNumbers(input: string) {
 }
 
 describe('parseReference', () => {
-  it.each(cases)('parses "$input" as $expected', ({ input, expected }) => {
+  test.each(cases)('parses "$input" as $expected', ({ input, expected }) => {
     expect(parseToNumbers(input)).toEqual(expected);
   });
 
-  it.each([
+  test.each([
     ['约三章十六节', [43, 3, 16, 16]],
     ['约三16', [43, 3, 16, 16]],
     ['约三4', [64, 1, 4, 4]],
@@ -32,7 +32,7 @@ describe('parseReference', () => {
     expect(parseToNumbers(input)).toEqual(expected);
   });
 
-  it.each([
+  test.each([
     ['约22:1', { kind: 'chapterOutOfRange', book: 43, chapterCount: 21 }],
     ['约0', { kind: 'chapterOutOfRange', book: 43, chapterCount: 21 }],
     ['约3:37', { kind: 'verseOutOfRange', book: 43, chapter: 3, verseCount: 36 }],
@@ -43,7 +43,7 @@ describe('parseReference', () => {
   });
 
   describe.each(['simplified', 'traditional', 'english'] as const)('with %s names', (style) => {
-    it.each(['long', 'short'] as const)('parses the %s form of every book', (length) => {
+    test.each(['long', 'short'] as const)('parses the %s form of every book', (length) => {
       const ranges = books.map(({ number }) => ({
         book: number,
         chapter: 1,

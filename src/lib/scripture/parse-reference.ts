@@ -20,11 +20,11 @@ const unrecognized: ParsedReference = { kind: 'unrecognized' };
 const maxInputLength = 60;
 const numeralExpression = new RegExp(numeralPattern, 'g');
 
-// The text after the book name, with `#` for each numeral and no spaces. A trailing separator is
-// accepted, so that a reference stays valid while it is being typed.
-const chapterShape = /^#[章篇]?:?$/;
-const chapterAndVerseShape = /^#[章篇]?:?#节?(-#?节?)?$/;
-const verseOnlyShape = /^#节?(-#?节?)?$/;
+// These match a template: the text after the book name, with `#` for each numeral and no spaces.
+// A trailing separator is accepted, so that a reference stays valid while it is being typed.
+const chapterPattern = /^#[章篇]?:?$/;
+const chapterAndVersePattern = /^#[章篇]?:?#节?(-#?节?)?$/;
+const verseOnlyPattern = /^#节?(-#?节?)?$/;
 
 export function isValidReference(reference: ParsedReference): reference is ValidReference {
   return reference.kind === 'book' || reference.kind === 'chapter' || reference.kind === 'range';
@@ -54,7 +54,7 @@ function resolveNumbers(book: number, numbers: number[]): ParsedReference {
   return { kind: 'range', book, chapter, verseStart, verseEnd };
 }
 
-function getShape(location: string): string {
+function createTemplate(location: string): string {
   return location
     .replace(numeralExpression, '#')
     .replace(/[\s第]/g, '')
@@ -64,16 +64,17 @@ function getShape(location: string): string {
 }
 
 function parseLocation(book: number, location: string): ParsedReference {
-  const shape = getShape(location);
+  const template = createTemplate(location);
   const numbers = (location.match(numeralExpression) ?? []).map(parseNumeral);
 
   // In a book of one chapter, 犹24 names a verse. 犹1 names the chapter, and so does a bare Chinese
   // numeral, which keeps 约二十 (John 20) from being read as 2 John 10.
   const namesChapter = /^(1|[^\d节節]+)$/.test(location);
-  if (getChapterCount(book) === 1 && verseOnlyShape.test(shape) && !namesChapter) {
+  if (getChapterCount(book) === 1 && verseOnlyPattern.test(template) && !namesChapter) {
     return resolveNumbers(book, [1, ...numbers]);
   }
-  const isRecognized = shape === '' || chapterShape.test(shape) || chapterAndVerseShape.test(shape);
+  const isRecognized =
+    template === '' || chapterPattern.test(template) || chapterAndVersePattern.test(template);
   return isRecognized ? resolveNumbers(book, numbers) : unrecognized;
 }
 

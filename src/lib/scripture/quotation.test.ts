@@ -1,8 +1,8 @@
 import { createQuotation } from './quotation';
 
 describe('createQuotation', () => {
-  it.each([
-    ['removes a note', '甲（或译：乙）丙。', '甲丙。'],
+  test.each([
+    ['keeps a verse that a note encloses', '甲。（有古卷加：乙。）', '甲。（有古卷加：乙。）'],
     ['removes a note that closes in a later verse', '甲。（有古卷加：乙；', '甲。'],
     ['removes an unmatched opening mark', '「甲说：『乙。』', '甲说：『乙。』'],
     ['removes unmatched closing marks', '甲。』」乙说：「丙。」', '甲。乙说：「丙。」'],

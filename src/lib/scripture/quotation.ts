@@ -1,5 +1,3 @@
-import { removeTranslatorNotes } from './verse-text';
-
 const openingMarks = '「『（〈“‘(';
 const closingMarks = '」』）〉”’)';
 
@@ -28,11 +26,11 @@ function removeUnmatchedMarks(text: string): string {
 }
 
 /**
- * Makes Chinese or English `text` read well outside its chapter: removes translators' notes and
- * unmatched marks, and gives a partial sentence a capital letter and a full stop.
+ * Makes the running Chinese or English `text` of verses a standalone quotation: removes unmatched
+ * marks, and gives a partial sentence a capital letter and a full stop.
  */
 export function createQuotation(text: string): string {
-  return removeUnmatchedMarks(removeTranslatorNotes(text).replace(unclosedNotePattern, ''))
+  return removeUnmatchedMarks(text.replace(unclosedNotePattern, ''))
     .trim()
     .replace(/[，；：、―─－]+$/, '。')
     .replace(/[,;:—]+(?=[’”]*$)/, '.')

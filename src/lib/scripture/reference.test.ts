@@ -9,7 +9,7 @@ import {
 } from './reference';
 
 describe('reference schemas', () => {
-  it.each([
+  test.each([
     { book: 67, chapter: 1, verse: 1 },
     { book: 43, chapter: 22, verse: 1 },
     { book: 43, chapter: 3, verse: 37 },
@@ -18,11 +18,11 @@ describe('reference schemas', () => {
     expect(verseReferenceSchema.safeParse(reference).success).toBe(false);
   });
 
-  it('accept the last verse of a chapter', () => {
+  test('accept the last verse of a chapter', () => {
     expect(verseReferenceSchema.safeParse({ book: 43, chapter: 3, verse: 36 }).success).toBe(true);
   });
 
-  it('reject a reversed range inside a record schema', () => {
+  test('reject a reversed range inside a record schema', () => {
     const recordSchema = verseRangeSchema.safeExtend({ id: z.string() });
 
     const result = recordSchema.safeParse({
@@ -38,19 +38,19 @@ describe('reference schemas', () => {
 });
 
 describe('adjacent chapters', () => {
-  it('continue across books', () => {
+  test('continue across books', () => {
     expect(getNextChapter({ book: 39, chapter: 4 })).toEqual({ book: 40, chapter: 1 });
     expect(getPreviousChapter({ book: 40, chapter: 1 })).toEqual({ book: 39, chapter: 4 });
   });
 
-  it('end at the bounds of the Bible', () => {
+  test('end at the bounds of the Bible', () => {
     expect(getPreviousChapter({ book: 1, chapter: 1 })).toBeNull();
     expect(getNextChapter({ book: 66, chapter: 22 })).toBeNull();
   });
 });
 
 describe('expandToMergedVerses', () => {
-  it.each([
+  test.each([
     [7, 7, { verseStart: 6, verseEnd: 8 }],
     [5, 6, { verseStart: 5, verseEnd: 8 }],
     [1, 2, { verseStart: 1, verseEnd: 2 }],
