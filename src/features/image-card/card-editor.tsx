@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   row: { flexDirection: 'row' },
   sideControls: { width: 380 },
-  // Far enough that it stays out of view while the screen slides in.
+  // This offset keeps the export view outside the window during the screen transition.
   offscreen: { position: 'absolute', top: 0, left: -4 * cardSize.width },
 });

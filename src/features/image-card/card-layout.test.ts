@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { fontSizes, layOutCard, textArea } from './card-layout';
+import { hangFinalPunctuation } from './line-breaking';
 
 function layOutChinese(text, fontSize = fontSizes.default) {
   return layOutCard([{ language: 'chinese', text }], fontSize)?.blocks[0];
@@ -25,25 +26,25 @@ function assertForAnyText(assertLayout) {
 }
 
 describe('layOutCard', () => {
-  it('breaks short Chinese text at its punctuation', () => {
+  test('breaks short Chinese text at its punctuation', () => {
     const { lines } = layOutChinese('他使我躺卧在青草地上，领我在可安歇的水边。');
 
     expect(lines).toEqual(['他使我躺卧在青草地上，', '领我在可安歇的水边。']);
   });
 
-  it('uses the requested font size when the text fits', () => {
+  test('uses the requested font size when the text fits', () => {
     expect(layOutChinese('起初，神创造天地。', 80).fontSize).toBe(80);
   });
 
-  it('shrinks long text', () => {
+  test('shrinks long text', () => {
     expect(layOutChinese('字'.repeat(200)).fontSize).toBeLessThan(fontSizes.default);
   });
 
-  it('returns null when the text would be illegible', () => {
+  test('returns null when the text would be illegible', () => {
     expect(layOutCard([{ language: 'chinese', text: '字'.repeat(500) }], fontSizes.max)).toBeNull();
   });
 
-  it('breaks English text between words', () => {
+  test('breaks English text between words', () => {
     const text = 'word '.repeat(30).trim();
 
     const { lines } = layOutCard([{ language: 'english', text }], fontSizes.default).blocks[0];
@@ -52,7 +53,7 @@ describe('layOutCard', () => {
     expect(lines.join(' ')).toBe(text);
   });
 
-  it('places the whole text inside the text area', () => {
+  test('places the whole text inside the text area', () => {
     assertForAnyText(({ lines, fontSize, lineHeight }, text) => {
       expect(lines.join('')).toBe(text);
       expect(lines.length * lineHeight).toBeLessThanOrEqual(textArea.height);
@@ -60,9 +61,19 @@ describe('layOutCard', () => {
     });
   });
 
-  it('starts no line with closing punctuation, and ends none with an opening mark', () => {
+  test('starts no line with closing punctuation, and ends none with an opening mark', () => {
     assertForAnyText(({ lines }) => {
       expect(lines.filter((line) => /^[，。」、…]|「$/.test(line))).toEqual([]);
     });
+  });
+});
+
+describe('hangFinalPunctuation', () => {
+  test('indents a line that ends with full-width punctuation', () => {
+    expect(hangFinalPunctuation('甲乙，')).toBe('\u3000甲乙，');
+  });
+
+  test.each(['甲乙', '「甲乙，', 'One, two.'])('does not indent %s', (line) => {
+    expect(hangFinalPunctuation(line)).toBe(line);
   });
 });

@@ -5,7 +5,7 @@ import type { TextLanguage } from './line-breaking';
 export const cardSize = { width: 1080, height: 1350 };
 export const fontSizes = { min: 30, default: 64, max: 96, step: 2 };
 
-/** The sky of a scene, less the room for the reference. */
+/** The area above a scene's terrain, excluding the reference. */
 export const textArea = { width: 840, height: 700 };
 
 export interface CardText {

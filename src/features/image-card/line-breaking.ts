@@ -68,3 +68,11 @@ export function breakLines(
   }
   return lines.map((tokens) => tokens.join('').trimEnd());
 }
+
+/**
+ * Offsets the final punctuation mark of a centred line with a leading space of the same width, so
+ * that the characters are centred. An opening mark offsets it already.
+ */
+export function hangFinalPunctuation(line: string): string {
+  return /^[^「『（〈].*[，。；：、！？」』）〉]$/.test(line) ? `\u3000${line}` : line;
+}

@@ -11,6 +11,7 @@ import { scriptLanguages } from '@/i18n/languages';
 
 import { cardSize } from './card-layout';
 import type { CardLayout } from './card-layout';
+import { hangFinalPunctuation } from './line-breaking';
 
 interface CardTextProps {
   layout: CardLayout;
@@ -52,7 +53,7 @@ function CardText({ layout, reference, scale }: CardTextProps): ReactNode {
               layout.isCentered && styles.centered,
             ]}
           >
-            {lines.join('\n')}
+            {(layout.isCentered ? lines.map(hangFinalPunctuation) : lines).join('\n')}
           </Text>
         ))}
       </View>
