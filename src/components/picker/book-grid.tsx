@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -43,14 +42,12 @@ export function BookGrid({
     Math.floor(contentWidth / (minColumnWidth * Math.max(1, fontScale)))
   );
 
-  const renderRow = (row: (number | null)[]): ReactNode => {
+  // The section title is part of the first row, so that scrolling to the row shows the title too.
+  const renderRow = (row: (number | null)[], title: string | null): ReactNode => {
     const isExpanded = expandedBook !== null && row.includes(expandedBook);
     return (
-      <View
-        key={row[0]}
-        style={styles.group}
-        onLayout={(event) => isExpanded && onExpandedLayout(event)}
-      >
+      <View key={row[0]} onLayout={(event) => isExpanded && onExpandedLayout(event)}>
+        {title !== null && <SectionLabel>{title}</SectionLabel>}
         <View style={styles.row}>
           {row.map((book, columnIndex) => (
             <View key={columnIndex} style={styles.column}>
@@ -75,17 +72,15 @@ export function BookGrid({
 
   return bookSections
     .filter((section) => section.testament === testament)
-    .map(({ id, firstBook, lastBook }) => (
-      <Fragment key={id}>
-        <SectionLabel>{t(`sections.${id}`)}</SectionLabel>
-        {arrangeInRows(firstBook, lastBook, columnCount).map(renderRow)}
-      </Fragment>
-    ));
+    .flatMap(({ id, firstBook, lastBook }) =>
+      arrangeInRows(firstBook, lastBook, columnCount).map((row, rowIndex) =>
+        renderRow(row, rowIndex === 0 ? t(`sections.${id}`) : null)
+      )
+    );
 }
 
 const styles = StyleSheet.create({
-  group: { marginTop: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
   column: { flex: 1 },
   chapters: { marginTop: spacing.md, marginBottom: spacing.xs, padding: spacing.sm },
 });

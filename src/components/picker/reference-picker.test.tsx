@@ -28,7 +28,7 @@ function submitText(text) {
 }
 
 describe('ReferencePicker', () => {
-  it.each(['grid', 'list'])('selects a chapter in two taps in the %s layout', (layout) => {
+  test.each(['grid', 'list'])('selects a chapter in two taps in the %s layout', (layout) => {
     const onSelect = renderPicker({ layout });
 
     pressButtons('路得记', '第 2 章');
@@ -39,13 +39,13 @@ describe('ReferencePicker', () => {
     );
   });
 
-  it('opens at the current chapter', () => {
+  test('opens at the current chapter', () => {
     renderPicker({ currentChapter: { book: 43, chapter: 3 } });
 
     expect(screen.getByRole('button', { name: '第 3 章' })).toBeSelected();
   });
 
-  it('asks for the verse on request', () => {
+  test('asks for the verse on request', () => {
     const onSelect = renderPicker();
 
     pressButtons('选择节数', '路得记', '第 1 章', '第 16 节');
@@ -55,7 +55,7 @@ describe('ReferencePicker', () => {
     ]);
   });
 
-  it('selects a whole book', () => {
+  test('selects a whole book', () => {
     const onSelectBook = jest.fn();
     renderPicker({ onSelectBook });
 
@@ -64,7 +64,7 @@ describe('ReferencePicker', () => {
     expect(onSelectBook).toHaveBeenCalledWith(8);
   });
 
-  it('expands a typed reference to whole merged verses', () => {
+  test('expands a typed reference to whole merged verses', () => {
     const onSelect = renderPicker();
 
     submitText('诗８：７');
@@ -75,7 +75,7 @@ describe('ReferencePicker', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['约22:1', '约翰福音只有 21 章'],
     ['诗151', '诗篇只有 150 篇'],
     ['约3:37', '约翰福音第 3 章只有 36 节'],

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { ChipGroup } from '@/components/chip-group';
+import { Divider } from '@/components/divider';
 import { maxContentWidth, spacing } from '@/constants/layout';
 import { getTestament, testaments } from '@/lib/scripture/books';
 import { getReferenceRange } from '@/lib/scripture/parse-reference';
@@ -31,22 +32,27 @@ interface ScrollingIndexProps
     Pick<ReferencePickerProps, 'layout' | 'currentChapter'> {}
 
 function ScrollingIndex({ layout, currentChapter, ...props }: ScrollingIndexProps): ReactNode {
-  const showsCurrentChapter =
+  const isCurrentBookExpanded =
     currentChapter?.book === props.expandedBook &&
     getTestament(currentChapter.book) === props.testament;
-  const { scrollViewProps, scrollIntoView } = useScrollIntoView(
-    showsCurrentChapter ? currentChapter.chapter / getChapterCount(currentChapter.book) : 0
+  const { scrollViewProps, isScrolled, scrollIntoView } = useScrollIntoView(
+    isCurrentBookExpanded ? currentChapter.chapter / getChapterCount(currentChapter.book) : null
   );
   const Books = layout === 'list' ? BookList : BookGrid;
   return (
-    <ScrollView
-      {...scrollViewProps}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.books}
-    >
-      <Books {...props} onExpandedLayout={scrollIntoView} />
-    </ScrollView>
+    <>
+      <View style={!isScrolled && styles.hidden}>
+        <Divider />
+      </View>
+      <ScrollView
+        {...scrollViewProps}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.books}
+      >
+        <Books {...props} onExpandedLayout={scrollIntoView} />
+      </ScrollView>
+    </>
   );
 }
 
@@ -118,5 +124,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  hidden: { opacity: 0 },
   books: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xl },
 });

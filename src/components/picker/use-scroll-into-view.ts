@@ -1,46 +1,57 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
+import type { LayoutChangeEvent, LayoutRectangle, ScrollView, ScrollViewProps } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 
 interface ScrollIntoView {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  isScrolled: boolean;
   /** The `onLayout` handler of a direct child of the scroll view. */
   scrollIntoView: (event: LayoutChangeEvent) => void;
 }
 
-const topMargin = 44;
-
 /**
  * Scrolls as little as possible to show a child, or its start if it is taller than the viewport.
- * The first scroll also shows the point at `initialFraction` of the child's height.
+ * Unless `initialFraction` is null, the first scroll instead aligns the child with the top, and
+ * continues if the point at that fraction of its height would be out of view.
  */
-export function useScrollIntoView(initialFraction: number): ScrollIntoView {
-  const { height: windowHeight } = useWindowDimensions();
+export function useScrollIntoView(initialFraction: number | null): ScrollIntoView {
+  // A child's first layout event can precede that of the scroll view.
+  const estimatedViewportHeight = useWindowDimensions().height / 2;
   const fractionRef = useRef(initialFraction);
   const ref = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
-  const viewportHeightRef = useRef(0);
+  const viewportHeightRef = useRef(estimatedViewportHeight);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  const getTargetOffset = ({ y, height }: LayoutRectangle): number => {
+    const viewportHeight = viewportHeightRef.current;
+    if (fractionRef.current === null) {
+      const minOffset = y + height + spacing.md - viewportHeight;
+      return Math.min(y, Math.max(minOffset, offsetRef.current));
+    }
+    const pointOffset = height * fractionRef.current;
+    return pointOffset < 0.75 * viewportHeight ? y : y + pointOffset - viewportHeight / 2;
+  };
 
   return {
     scrollViewProps: {
       ref,
       scrollEventThrottle: 16,
-      onScroll: ({ nativeEvent }) => {
-        offsetRef.current = nativeEvent.contentOffset.y;
+      onScroll: ({ nativeEvent: { contentOffset } }) => {
+        offsetRef.current = contentOffset.y;
+        setIsScrolled(contentOffset.y > 0);
       },
       onLayout: ({ nativeEvent }) => {
         viewportHeightRef.current = nativeEvent.layout.height;
       },
     },
-    scrollIntoView({ nativeEvent: { layout } }) {
-      const minOffset = layout.y + layout.height + spacing.md - viewportHeightRef.current;
-      const offset = Math.min(layout.y - topMargin, Math.max(minOffset, offsetRef.current));
-      const extraOffset = Math.max(0, layout.height * fractionRef.current - windowHeight / 2);
-      fractionRef.current = 0;
-      ref.current?.scrollTo({ y: Math.max(0, offset + extraOffset), animated: false });
+    isScrolled,
+    scrollIntoView({ nativeEvent }) {
+      ref.current?.scrollTo({ y: getTargetOffset(nativeEvent.layout), animated: false });
+      fractionRef.current = null;
     },
   };
 }
