@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { installEnglish } from './english-text';
 import { openApp, test } from './fixtures';
 import { dragFontSize, getVerseRow, waitForSheet } from './reader';
+import { swipeLeft } from './swipe';
 
 const psalm119 = '/bible?book=19&chapter=119';
 
@@ -106,5 +107,30 @@ test('the last verse scrolls clear of the action bar when it is selected', async
   await expect(async () => {
     const row = await getVerseRow(page, 6).boundingBox();
     expect(row.y + row.height).toBeLessThan((await barHeading.boundingBox()).y - 30);
+  }).toPass({ timeout: 15_000 });
+});
+
+test('a swipe opens the next chapter without selecting a verse', async ({ page }) => {
+  await openApp(page, '/passage?book=19&chapter=23');
+
+  await swipeLeft(getVerseRow(page, 2));
+
+  await expect(page.getByRole('heading', { name: /^诗篇/ })).toHaveAccessibleName('诗篇 24');
+});
+
+test("a note's button follows its inline marker when the text reflows", async ({ page }) => {
+  await openApp(page, '/bible?book=19&chapter=23', { sampleRecords: 'typical' });
+  await page.getByRole('button', { name: '阅读设置' }).click();
+
+  await dragFontSize(page, 'min');
+
+  await expect(async () => {
+    const marker = await getVerseRow(page, 4).getByTestId('note-marker').boundingBox();
+    const button = await page.getByRole('button', { name: '第4节的笔记' }).boundingBox();
+    const distance = Math.hypot(
+      button.x + button.width / 2 - (marker.x + marker.width / 2),
+      button.y + button.height / 2 - (marker.y + marker.height / 2)
+    );
+    expect(distance).toBeLessThan(2);
   }).toPass({ timeout: 15_000 });
 });

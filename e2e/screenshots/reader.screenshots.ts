@@ -22,9 +22,7 @@ test('reader @main', async ({ page, t, captureScreen }) => {
 
 test('compare @main', async ({ page, t, captureScreen }) => {
   await installEnglish(page);
-  await openApp(page, psalm23);
-  await getVerseRow(page, 1).click();
-  await page.getByRole('radio', { name: t('notes:colors.yellow') }).click();
+  await openApp(page, psalm23, { sampleRecords: 'typical' });
   for (const mode of ['verse', 'english', 'chapter']) {
     await pressButton(page, t('reader:compare.title'));
     await page
@@ -34,6 +32,16 @@ test('compare @main', async ({ page, t, captureScreen }) => {
   }
   await pressButton(page, t('reader:compare.title'));
   await captureScreen('reader-compare-sheet');
+});
+
+test('unmatched verses', async ({ page, captureScreen }) => {
+  await installEnglish(page);
+  await openApp(page, '/bible?book=44&chapter=8&verse=36');
+  await pressButton(page, '中英对照');
+  await page.getByRole('radio', { name: '逐节对照' }).click();
+  await captureScreen('reader-compare-without-english');
+  await openApp(page, '/bible?book=43&chapter=7&verse=52');
+  await captureScreen('reader-compare-without-chinese');
 });
 
 test('jumps and history', async ({ page, captureScreen }) => {

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { ScrollView } from 'react-native';
 
-import { getStoredValues } from '@/data/settings/stored-values';
+import { loadReadingState } from '@/data/reading/reading-store';
+import { getStoredValues, saveStoredValues } from '@/data/settings/stored-values';
 
 import { getChapterHeading, scrollToVerse } from '../support/reader';
 import { advanceTime, pressControl, relaunchApp, renderApp } from '../support/render-app';
@@ -57,6 +58,26 @@ test('after a jump from the contents, the chip returns to the previous position'
   expect(getChapterHeading('罗马书 8')).toBeVisible();
   expect(await getStoredPosition(services)).toEqual(romans828);
   expect(screen.queryByText(/^返回 /)).toBeNull();
+});
+
+test('the first jump offers no return to the default position', async () => {
+  await renderApp(await createTestServices(), '/bible');
+  await pressControl('目录：创世记 1');
+
+  await pressControl('第 12 章');
+
+  expect(screen.queryByText(/^返回 /)).toBeNull();
+});
+
+test('the mounted Bible tab moves to an imported position', async () => {
+  const services = await createTestServices();
+  await renderApp(services, '/bible');
+  await saveStoredValues(services.recordsDatabase, { lastPosition: romans828 });
+
+  await act(() => loadReadingState(services.recordsDatabase));
+  await advanceTime();
+
+  expect(getChapterHeading('罗马书 8')).toBeVisible();
 });
 
 test('the chip can be dismissed', async () => {

@@ -115,6 +115,12 @@ test.each([
   expect(getChapterHeading(expectedChapter)).toBeVisible();
 });
 
+test('a pushed reader limits the back gesture to the screen edge', async () => {
+  await renderApp(await createTestServices(), '/passage?book=19&chapter=23');
+
+  expect(screen.UNSAFE_getByType('RNSScreen').props.fullScreenSwipeEnabled).toBe('false');
+});
+
 test('no chapter follows Revelation 22', async () => {
   await renderApp(await createTestServices(), '/bible?book=66&chapter=22');
 

@@ -1,5 +1,6 @@
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { groupItems } from '@/lib/group-items';
 
 import type { HistoryItem } from './history-item';
 
@@ -8,14 +9,8 @@ export interface HistoryDay {
   items: HistoryItem[];
 }
 
-/** Groups `items`, which are sorted by `openedAt`, by local date. */
-export function groupHistoryByDay(items: readonly HistoryItem[]): HistoryDay[] {
-  const days: HistoryDay[] = [];
-  for (const item of items) {
-    const date = toCalendarDate(new Date(item.openedAt));
-    const lastDay = days.at(-1);
-    if (lastDay?.date === date) lastDay.items.push(item);
-    else days.push({ date, items: [item] });
-  }
-  return days;
+/** Groups `history` by local date, and preserves its order. */
+export function groupHistoryByDay(history: readonly HistoryItem[]): HistoryDay[] {
+  const itemsByDate = groupItems(history, ({ openedAt }) => toCalendarDate(new Date(openedAt)));
+  return Array.from(itemsByDate, ([date, items]) => ({ date, items }));
 }

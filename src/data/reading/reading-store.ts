@@ -5,22 +5,25 @@ import { useServices } from '@/contexts/services-context';
 import { showWriteFailure } from '@/data/query/query-client';
 import { getStoredValues, saveStoredValues } from '@/data/settings/stored-values';
 import type { SqlExecutor } from '@/lib/database/database';
-import type { VerseReference } from '@/lib/scripture/reference';
+import { getVerseId } from '@/lib/scripture/verse-id';
 
 import { defaultReadingState, readingStateSchema } from './reading-state';
 import type { ReadingState } from './reading-state';
 
 export const useReadingState = create<ReadingState>(() => defaultReadingState);
 
+/** Increments whenever `loadReadingState` changes the position, as it can after an import. */
+export const usePositionVersion = create<number>(() => 0);
+
 export async function loadReadingState(database: SqlExecutor): Promise<void> {
   const storedState = readingStateSchema.partial().parse(await getStoredValues(database));
-  useReadingState.setState({ ...defaultReadingState, ...storedState });
-}
+  const state = { ...defaultReadingState, ...storedState };
+  const previousVerseId = getVerseId(useReadingState.getState().lastPosition);
 
-/** Returns null until the reader has been opened once. */
-export function getSavedPosition(): VerseReference | null {
-  const { lastPosition } = useReadingState.getState();
-  return lastPosition === defaultReadingState.lastPosition ? null : lastPosition;
+  useReadingState.setState(state);
+  if (getVerseId(state.lastPosition) !== previousVerseId) {
+    usePositionVersion.setState((version) => version + 1);
+  }
 }
 
 /** Returns a function that applies `changes` synchronously and then persists them. */

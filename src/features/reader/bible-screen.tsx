@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { Screen } from '@/components/screen';
+import { usePositionVersion } from '@/data/reading/reading-store';
 
 import { Reader } from './reader';
 import { createReaderTarget, readerLinkSchema } from './reader-target';
@@ -11,13 +12,14 @@ import { createReaderTarget, readerLinkSchema } from './reader-target';
 const emptyLink = { book: undefined, chapter: undefined, verse: undefined, verseEnd: undefined };
 
 export function BibleScreen(): ReactNode {
-  // `router.setParams` throws in the first effect of a launch, and this one does not.
+  // `router.setParams` throws in the first effect of a launch, and `navigation.setParams` does not.
   const navigation = useNavigation<{ setParams: (parameters: typeof emptyLink) => void }>();
   const parameters = useLocalSearchParams();
+  const positionVersion = usePositionVersion();
   const hasLink = Object.keys(emptyLink).some((name) => parameters[name] !== undefined);
   const { data: link, success: isValidLink } = readerLinkSchema.safeParse(parameters);
 
-  // The tab outlives a link. Removing an applied link lets the same link apply again later.
+  // The tab stays mounted, so the same link applies again only if its parameters were cleared.
   useEffect(() => {
     if (isValidLink) navigation.setParams(emptyLink);
   }, [navigation, isValidLink]);
@@ -25,7 +27,11 @@ export function BibleScreen(): ReactNode {
   if (hasLink && !isValidLink) return <NotFoundScreen />;
   return (
     <Screen>
-      <Reader target={link ? createReaderTarget(link) : null} isPushed={false} />
+      <Reader
+        key={positionVersion}
+        target={link ? createReaderTarget(link) : null}
+        isPushed={false}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { hasNoteMarker } from '@/data/annotations/chapter-annotations';
 import { hasOverlap } from '@/data/annotations/range-rules';
@@ -35,6 +36,7 @@ interface ChapterListProps extends ChapterContent {
 function useRowRenderer(props: ChapterListProps): ListRenderItem<AlignedVerse> {
   const { annotations, mode, selectedRange, planPassage, onPressVerse, onOpenNotes } = props;
   const { markedRange } = props.location;
+  const { t } = useTranslation(['reader', 'notes']);
 
   return useCallback(
     ({ item: row }) => {
@@ -55,6 +57,7 @@ function useRowRenderer(props: ChapterListProps): ListRenderItem<AlignedVerse> {
             isSelected={coversRow(selectedRange)}
             isMarked={coversRow(markedRange)}
             isDimmed={planPassage !== null && !isInPassage}
+            t={t}
             onSelect={onPressVerse}
             onOpenNotes={onOpenNotes}
           />
@@ -62,11 +65,12 @@ function useRowRenderer(props: ChapterListProps): ListRenderItem<AlignedVerse> {
         </>
       );
     },
-    [annotations, mode, selectedRange, markedRange, planPassage, onPressVerse, onOpenNotes]
+    [annotations, mode, selectedRange, markedRange, planPassage, t, onPressVerse, onOpenNotes]
   );
 }
 
-export function ChapterList(props: ChapterListProps): ReactNode {
+// Memoized, because FlashList measures every row of the chapter on each render.
+export const ChapterList = memo(function ChapterList(props: ChapterListProps): ReactNode {
   const { location, rows, mode } = props;
   const renderRow = useRowRenderer(props);
   // As extraData, this makes FlashList measure the rows in the commit that resizes their text.
@@ -96,4 +100,4 @@ export function ChapterList(props: ChapterListProps): ReactNode {
       }
     />
   );
-}
+});

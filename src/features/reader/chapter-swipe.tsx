@@ -21,12 +21,12 @@ interface ChapterSwipeProps {
 }
 
 const minSwipeDistance = 80;
-/** A flick counts as the distance that it would cover in this time. */
+/** The release velocity is projected over this duration and added to the distance. */
 const projectionSeconds = 0.1;
 const dragRatio = 0.3;
-/** Left to the system's back gesture. */
-const edgeWidth = 24;
-const settleConfig = { duration: 180 };
+/** The left edge is reserved for the system's back gesture. */
+const backGestureWidth = 24;
+const timingConfig = { duration: 180 };
 
 export function ChapterSwipe({ reference, onOpenChapter, children }: ChapterSwipeProps): ReactNode {
   const offset = useSharedValue(0);
@@ -37,21 +37,21 @@ export function ChapterSwipe({ reference, onOpenChapter, children }: ChapterSwip
   // A swiped chapter stays displaced until its replacement enters from the opposite side.
   useLayoutEffect(() => {
     const entryOffset = -offset.get();
-    offset.set(withSequence(withTiming(entryOffset, { duration: 0 }), withTiming(0, settleConfig)));
+    offset.set(withSequence(withTiming(entryOffset, { duration: 0 }), withTiming(0, timingConfig)));
   }, [offset, reference]);
 
   const swipe = Gesture.Pan()
     .withTestId('chapter-swipe')
     .activeOffsetX([-20, 20])
     .failOffsetY([-14, 14])
-    .hitSlop({ left: -edgeWidth })
+    .hitSlop({ left: -backGestureWidth })
     .onUpdate(({ translationX }) => offset.set(translationX * dragRatio))
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const distance = translationX + velocityX * projectionSeconds;
       const chapter = translationX < 0 ? nextChapter : previousChapter;
-      const isFarEnough = distance * Math.sign(translationX) >= minSwipeDistance;
-      if (isCompleted && isFarEnough && chapter) scheduleOnRN(onOpenChapter, chapter);
-      else offset.set(withTiming(0, settleConfig));
+      const exceedsThreshold = distance * Math.sign(translationX) >= minSwipeDistance;
+      if (isCompleted && exceedsThreshold && chapter) scheduleOnRN(onOpenChapter, chapter);
+      else offset.set(withTiming(0, timingConfig));
     });
 
   return (

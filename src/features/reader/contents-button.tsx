@@ -32,7 +32,7 @@ export function ContentsButton({ reference, maxWidth }: ContentsButtonProps): Re
     <Touchable
       aria-label={t('header.contents', { chapter: formatChapter(reference) })}
       style={styles.target}
-      onPress={() => router.push('/contents')}
+      onPress={() => router.navigate('/contents')}
     >
       <View style={[styles.pill, { backgroundColor: colors.primaryContainer }]}>
         <Text

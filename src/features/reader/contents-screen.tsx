@@ -16,7 +16,7 @@ import { useChapterQueries } from './use-chapter-content';
 
 export function ContentsScreen(): ReactNode {
   const { t } = useTranslation('reader');
-  // Read once: a selection changes the position while this screen is still sliding away.
+  // Read once: a selection changes the position during this screen's exit transition.
   const [currentChapter] = useState(() => useReadingState.getState().lastPosition);
   const [selectedLink, setSelectedLink] = useState<ReaderLink | null>(null);
   const chapterQueries = useChapterQueries(selectedLink ?? currentChapter);
@@ -33,7 +33,7 @@ export function ContentsScreen(): ReactNode {
         <IconButton
           icon="clock"
           label={t('history.title')}
-          onPress={() => router.push('/history')}
+          onPress={() => router.navigate('/history')}
         />
       </StackHeader>
       <ReferencePicker

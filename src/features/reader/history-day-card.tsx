@@ -30,7 +30,7 @@ export function HistoryDayCard({ date, items }: HistoryDay): ReactNode {
             key={id}
             title={formatChapter({ book, chapter })}
             value={toTimeOfDay(new Date(openedAt))}
-            onPress={() => router.push({ pathname: '/passage', params: { book, chapter } })}
+            onPress={() => router.navigate({ pathname: '/passage', params: { book, chapter } })}
           />
         ))}
       </ListCard>

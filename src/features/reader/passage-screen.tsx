@@ -9,7 +9,7 @@ import { Screen } from '@/components/screen';
 import { planPositionSchema } from '@/data/plans/plan';
 import type { PlanPosition } from '@/data/plans/plan';
 import { usePlanDay } from '@/data/plans/plan-hooks';
-import { getSavedPosition, useUpdateReadingState } from '@/data/reading/reading-store';
+import { useReadingState, useUpdateReadingState } from '@/data/reading/reading-store';
 import { PlanReadingBar } from '@/features/plans/plan-reading-bar';
 
 import { Reader } from './reader';
@@ -22,13 +22,13 @@ const screenOptions = { fullScreenGestureEnabled: false };
 function useRevertPositionOnClose(): void {
   const navigation = useNavigation();
   const updateReadingState = useUpdateReadingState();
-  const [previousPosition] = useState(getSavedPosition);
+  const [previousPosition] = useState(() => useReadingState.getState().lastPosition);
 
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () => {
-        if (previousPosition) updateReadingState({ lastPosition: previousPosition });
-      }),
+      navigation.addListener('beforeRemove', () =>
+        updateReadingState({ lastPosition: previousPosition })
+      ),
     [navigation, updateReadingState, previousPosition]
   );
 }

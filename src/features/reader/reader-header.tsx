@@ -22,7 +22,7 @@ interface ReaderHeaderProps {
   hasBackButton: boolean;
 }
 
-const reservedWidth = 4 * minTouchTarget + spacing.lg + spacing.xs;
+const reservedWidth = 4 * minTouchTarget + spacing.lg + spacing.sm;
 
 const activeButtonProps = {
   color: 'primary',
@@ -63,7 +63,7 @@ export function ReaderHeader({
           <IconButton
             icon="search"
             label={t('header.search')}
-            onPress={() => router.push('/search')}
+            onPress={() => router.navigate('/search')}
           />
         )}
         <IconButton
@@ -84,8 +84,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
   },
-  headerWithBackButton: { paddingLeft: spacing.xs },
+  headerWithBackButton: { paddingLeft: spacing.sm },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
 });

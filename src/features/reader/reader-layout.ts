@@ -11,10 +11,9 @@ import { useIsTablet } from '@/hooks/use-is-tablet';
 
 export const indexPaneWidth = 320;
 
-/** The right padding holds the note marker. */
-export const rowPadding = { paddingLeft: spacing.sm, paddingRight: 26 };
+export const rowPadding = { paddingLeft: spacing.sm, paddingRight: spacing.screen };
 
-export const columnGap = spacing.md;
+export const columnGap = spacing.lg;
 
 const maxSideBySideWidth = 1080;
 const minColumnCharacterCount = 8;

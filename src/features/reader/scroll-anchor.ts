@@ -12,7 +12,7 @@ interface AnchoredList {
 /** Native scroll offsets are rounded to device pixels. */
 const offsetTolerance = 1.5;
 
-/** A row of which less than this remains visible has been read. */
+/** A row with less visible height than this is skipped as the anchor. */
 const minVisibleHeight = 20;
 
 function isSameOffset(first: number, second: number): boolean {

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
-import { getSavedPosition, useReadingState } from '@/data/reading/reading-store';
+import { defaultReadingState } from '@/data/reading/reading-state';
+import { useReadingState } from '@/data/reading/reading-store';
 import type { VerseReference } from '@/lib/scripture/reference';
 import { getVerseId } from '@/lib/scripture/verse-id';
 
@@ -23,9 +24,12 @@ interface LocationControls {
 }
 
 function createJumpLocation(target: ReaderTarget, key: number): ReaderLocation {
-  const savedPosition = getSavedPosition();
-  const isAtTarget = savedPosition && getVerseId(savedPosition) === getVerseId(target.position);
-  return { ...target, key, returnPosition: isAtTarget ? null : savedPosition };
+  const { lastPosition } = useReadingState.getState();
+  // The user did not choose the default position, so it is not offered for return.
+  const canReturn = [target.position, defaultReadingState.lastPosition].every(
+    (position) => getVerseId(position) !== getVerseId(lastPosition)
+  );
+  return { ...target, key, returnPosition: canReturn ? lastPosition : null };
 }
 
 /** Starts at `target`, or at the saved position if it is null, and jumps whenever it changes. */
@@ -43,10 +47,13 @@ export function useReaderLocation(target: ReaderTarget | null): LocationControls
     if (target) setLocation(createJumpLocation(target, nextKey));
   }
 
+  const moveTo = useCallback((link: ReaderLink) => {
+    setLocation(({ key }) => ({ ...createReaderTarget(link), key: key + 1, returnPosition: null }));
+  }, []);
+
   return {
     location,
-    moveTo: (link) =>
-      setLocation({ ...createReaderTarget(link), key: nextKey, returnPosition: null }),
+    moveTo,
     jumpTo: (link) => setLocation(createJumpLocation(createReaderTarget(link), nextKey)),
     clearReturnPosition: () => setLocation({ ...location, returnPosition: null }),
   };

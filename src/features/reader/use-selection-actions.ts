@@ -31,7 +31,7 @@ export function useSelectionActions(
   const { book, chapter } = range;
 
   const openImageCard = (): void =>
-    router.push({
+    router.navigate({
       pathname: '/image-card',
       params: { ...range, texts: getSharedTexts(selection) },
     });

@@ -2,7 +2,6 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 
-import { Icon } from '@/components/icon';
 import { ReadingText } from '@/components/reading-text';
 import { VerseLine } from '@/components/scripture/verse-line';
 import { VerseText } from '@/components/scripture/verse-text';
@@ -20,18 +19,17 @@ export interface VerseContentProps {
   row: AlignedVerse;
   mode: DisplayMode;
   highlightColor: HighlightColor | null;
-  isFavorite: boolean;
   /** True outside the passage that a plan assigns. */
   isDimmed: boolean;
+  /** Drawn inline after the first text. */
+  markers?: ReactNode;
 }
 
-type AnnotatedTextProps = Pick<VerseContentProps, 'highlightColor' | 'isFavorite' | 'isDimmed'> &
+type AnnotatedTextProps = Pick<VerseContentProps, 'highlightColor' | 'isDimmed' | 'markers'> &
   Pick<ComponentProps<typeof ReadingText>, 'font' | 'scale' | 'children'>;
 
-const noBreakSpace = '\u00A0';
-
 function AnnotatedText(props: AnnotatedTextProps): ReactNode {
-  const { highlightColor, isFavorite, isDimmed, font, scale, children } = props;
+  const { highlightColor, isDimmed, markers, font, scale, children } = props;
   const { colors } = useTheme();
   // Secondary text lacks contrast on a highlight.
   const color = isDimmed && !highlightColor ? 'textSecondary' : 'text';
@@ -39,9 +37,8 @@ function AnnotatedText(props: AnnotatedTextProps): ReactNode {
 
   return (
     <ReadingText testID="verse-text" font={font} scale={scale} color={color}>
-      <NativeText style={tint}>{children}</NativeText>
-      {isFavorite && noBreakSpace}
-      {isFavorite && <Icon name="heart" size={14} color="primary" />}
+      {tint ? <NativeText style={tint}>{children}</NativeText> : children}
+      {markers}
     </ReadingText>
   );
 }
@@ -50,22 +47,22 @@ function ChineseText({ row, ...props }: VerseContentProps): ReactNode {
   if (!row.chinese) return null;
   return (
     <AnnotatedText {...props}>
-      <VerseText text={row.chinese.text} />
+      <VerseText text={row.chinese.text} isHighlighted={props.highlightColor !== null} />
     </AnnotatedText>
   );
 }
 
-function MissingEnglishText(): ReactNode {
+function MissingEnglishText(props: AnnotatedTextProps): ReactNode {
   const { t } = useTranslation('reader');
   return (
-    <ReadingText font="system" scale={0.75} color="textSecondary">
+    <AnnotatedText {...props} font="system" scale={0.75} isDimmed>
       {t('verse.missingEnglish')}
-    </ReadingText>
+    </AnnotatedText>
   );
 }
 
 function EnglishText({ row, mode, ...props }: VerseContentProps): ReactNode {
-  if (row.english === null) return <MissingEnglishText />;
+  if (row.english === null) return <MissingEnglishText {...props} />;
   return (
     <AnnotatedText {...props} font="latin" scale={mode === 'english' ? 0.95 : 0.85}>
       {row.english}
@@ -75,7 +72,7 @@ function EnglishText({ row, mode, ...props }: VerseContentProps): ReactNode {
 
 function SideBySideTexts(props: VerseContentProps): ReactNode {
   const isTablet = useIsTablet();
-  const englishText = <EnglishText {...props} isFavorite={false} />;
+  const englishText = <EnglishText {...props} markers={null} />;
   return (
     <View style={styles.columns}>
       <View style={styles.column}>
@@ -92,7 +89,7 @@ function InterleavedTexts(props: VerseContentProps): ReactNode {
   return (
     <View style={styles.interleaved}>
       <ChineseText {...props} />
-      <EnglishText {...props} highlightColor={null} isFavorite={false} isDimmed />
+      <EnglishText {...props} highlightColor={null} markers={null} isDimmed />
     </View>
   );
 }
@@ -105,10 +102,10 @@ const textComponents = {
 };
 
 export function VerseContent(props: VerseContentProps): ReactNode {
-  const Texts = textComponents[props.mode];
+  const TextComponent = textComponents[props.mode];
   return (
     <VerseLine verse={props.row}>
-      <Texts {...props} />
+      <TextComponent {...props} />
     </VerseLine>
   );
 }

@@ -1,10 +1,8 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/icon-button';
 import { Touchable } from '@/components/touchable';
 import { minTouchTarget } from '@/constants/layout';
 import { useTheme } from '@/contexts/theme-context';
@@ -16,11 +14,15 @@ import { getMaxRowWidth, rowPadding } from './reader-layout';
 import { TargetMark } from './target-mark';
 import { VerseContent } from './verse-content';
 import type { VerseContentProps } from './verse-content';
+import { FavoriteMarker, NoteMarkerOverlay } from './verse-markers';
 
-interface VerseRowProps extends VerseContentProps {
+interface VerseRowProps extends Omit<VerseContentProps, 'markers'> {
+  isFavorite: boolean;
   isSelected: boolean;
   isMarked: boolean;
   hasNotes: boolean;
+  /** Passed in, because `useTranslation` copies the i18next instance for each caller. */
+  t: TFunction<['reader', 'notes']>;
   onSelect: (range: VerseRange) => void;
   onOpenNotes: (range: VerseRange) => void;
 }
@@ -28,8 +30,7 @@ interface VerseRowProps extends VerseContentProps {
 /** Without a delay, the touch that starts each scroll would dim a verse. */
 const pressDelayMs = 120;
 
-function getRowLabel(props: VerseContentProps, t: TFunction<['reader', 'notes']>): string {
-  const { row, mode, highlightColor, isFavorite } = props;
+function getRowLabel({ row, mode, highlightColor, isFavorite, t }: VerseRowProps): string {
   const texts = [
     formatVerseNumbers(row.verse, row.verseEnd),
     mode !== 'english' && row.chinese?.text,
@@ -37,74 +38,72 @@ function getRowLabel(props: VerseContentProps, t: TFunction<['reader', 'notes']>
   ];
   const parts = [
     texts.filter(Boolean).join(' '),
-    highlightColor && t('verse.highlighted', { color: t(`notes:colors.${highlightColor}`) }),
-    isFavorite && t('actions.favorited'),
+    highlightColor && t('verse.highlightSuffix', { color: t(`notes:colors.${highlightColor}`) }),
+    isFavorite && t('verse.favoriteSuffix'),
   ];
-  return parts.filter(Boolean).join(t('verse.labelSeparator'));
+  return parts.filter(Boolean).join('');
 }
 
-export const VerseRow = memo(function VerseRow({
-  isSelected,
-  isMarked,
-  hasNotes,
-  onSelect,
-  onOpenNotes,
-  ...contentProps
-}: VerseRowProps): ReactNode {
-  const { t } = useTranslation(['reader', 'notes']);
+export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactNode {
+  const { isFavorite, isSelected, isMarked, hasNotes, t, onSelect, onOpenNotes, ...contentProps } =
+    props;
   const { colors } = useTheme();
   const { row, mode } = contentProps;
   const range = getVerseRange(row);
+  const rowStyle = [styles.row, { maxWidth: getMaxRowWidth(mode) }];
   const selectionColors = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
 
-  return (
-    <View testID={`verse-${row.verse}`} style={[styles.row, { maxWidth: getMaxRowWidth(mode) }]}>
+  // Records use the Chinese numbering, so a verse outside it cannot be selected.
+  if (!row.chinese) {
+    return (
+      <View style={rowStyle}>
+        <VerseContent {...contentProps} />
+      </View>
+    );
+  }
+
+  const renderVerse = (noteMarker?: ReactNode): ReactNode => (
+    <Touchable
+      testID={`verse-${row.verse}`}
+      aria-label={getRowLabel(props)}
+      aria-selected={isSelected}
+      unstable_pressDelay={pressDelayMs}
+      style={rowStyle}
+      onPress={() => onSelect(range)}
+    >
       {isMarked && <TargetMark />}
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.selection, selectionColors]} />}
-      {/* Records use the Chinese numbering, so a verse outside it cannot be selected. */}
-      {row.chinese ? (
-        <Touchable
-          aria-label={getRowLabel(contentProps, t)}
-          aria-selected={isSelected}
-          unstable_pressDelay={pressDelayMs}
-          style={styles.content}
-          onPress={() => onSelect(range)}
-        >
-          <VerseContent {...contentProps} />
-        </Touchable>
-      ) : (
-        <View style={styles.content}>
-          <VerseContent {...contentProps} />
-        </View>
-      )}
-      {hasNotes && (
-        <IconButton
-          icon="file-text"
-          size={16}
-          color="accent"
-          label={t('verse.notes', { verse: formatVerseNumbers(row.verse, row.verseEnd) })}
-          style={styles.noteMarker}
-          onPress={() => onOpenNotes(range)}
-        />
-      )}
-    </View>
+      <VerseContent
+        {...contentProps}
+        markers={
+          <>
+            {isFavorite && <FavoriteMarker />}
+            {noteMarker}
+          </>
+        }
+      />
+    </Touchable>
+  );
+
+  if (!hasNotes) return renderVerse();
+  return (
+    <NoteMarkerOverlay
+      label={t('verse.notes', { verse: formatVerseNumbers(row.verse, row.verseEnd) })}
+      onPress={() => onOpenNotes(range)}
+    >
+      {renderVerse}
+    </NoteMarkerOverlay>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { width: '100%', alignSelf: 'center' },
-  content: {
+  row: {
     ...rowPadding,
+    width: '100%',
     minHeight: minTouchTarget,
+    alignSelf: 'center',
     justifyContent: 'center',
     paddingVertical: 5,
   },
   selection: { borderLeftWidth: 3 },
-  noteMarker: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    alignItems: 'flex-end',
-    paddingRight: 9,
-  },
 });
