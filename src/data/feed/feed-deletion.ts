@@ -1,9 +1,9 @@
 import { deleteAnnotations, getAnnotationRow } from '@/data/annotations/annotation-queries';
 import { deleteFavorite, saveFavorite } from '@/data/annotations/favorite-queries';
 import { saveHighlight } from '@/data/annotations/highlight-queries';
-import { isBlankText } from '@/data/annotations/note-rules';
-import type { UndoWrite } from '@/data/annotations/use-undoable-mutation';
 import { getJournalEntry, updateJournalEntry } from '@/data/journal/journal-queries';
+import type { UndoWrite } from '@/data/query/use-undoable-mutation';
+import { isBlankText } from '@/lib/blank-text';
 import type { SqlExecutor } from '@/lib/database/database';
 import { upsertRecords } from '@/lib/database/records-database';
 import type { CalendarDate } from '@/lib/dates/calendar-date';

@@ -4,11 +4,12 @@ import { useIsFocused } from 'expo-router';
 
 import { useLocale } from '@/contexts/locale-context';
 import { useServices } from '@/contexts/services-context';
-import { useUndoableMutation } from '@/data/annotations/use-undoable-mutation';
-import type { UndoableMutation } from '@/data/annotations/use-undoable-mutation';
 import { createRecordsKey } from '@/data/query/record-hooks';
+import { useUndoableMutation } from '@/data/query/use-undoable-mutation';
+import type { UndoableMutation } from '@/data/query/use-undoable-mutation';
 import { maxQueryLength } from '@/data/search/parse-search-query';
 import { i18n } from '@/i18n/i18n';
+import { isBlankText } from '@/lib/blank-text';
 
 import { deleteFeedRecord } from './feed-deletion';
 import { loadFeedPage } from './feed-page';
@@ -22,10 +23,7 @@ function mergePages({ pages }: InfiniteData<FeedPage>): FeedPage {
 }
 
 /** The data is the loaded pages as one. While a new request loads, it is the previous result. */
-export function useFeed(
-  filter: FeedFilter,
-  query: string | null
-): UseInfiniteQueryResult<FeedPage> {
+export function useFeed(filter: FeedFilter, query: string): UseInfiniteQueryResult<FeedPage> {
   const { recordsDatabase, scriptureDatabase } = useServices();
   const { language, script } = useLocale();
   const isFocused = useIsFocused();
@@ -42,9 +40,9 @@ export function useFeed(
       items.length === feedPageSize ? request.offset + feedPageSize : null,
     select: mergePages,
     placeholderData: keepPreviousData,
-    enabled: query === null || query.length <= maxQueryLength,
-    // After a write, a search reads every record. It waits for focus, or each autosave would run it.
-    subscribed: isFocused || query === null,
+    enabled: query.length <= maxQueryLength,
+    // A search can scan every record. It waits for focus, or each autosave would repeat it.
+    subscribed: isFocused || query === '',
   });
 }
 
@@ -52,7 +50,9 @@ export function useDeleteFeedRecord(feedType: FeedType): UndoableMutation<FeedRe
   const { createId } = useServices();
   return useUndoableMutation(feedTables, async (transaction, record: FeedRecord) => {
     const undoWrite = await deleteFeedRecord(transaction, record, feedType, createId);
-    const kind = feedType === 'all' ? record.kind : feedType;
+    const isFavoriteDevotion =
+      record.kind === 'journal' && (feedType === 'favorite' || isBlankText(record.text));
+    const kind = isFavoriteDevotion ? 'favorite' : record.kind;
     return undoWrite && { message: i18n.t(`notes:deleted.${kind}`), undoWrite };
   });
 }

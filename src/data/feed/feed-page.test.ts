@@ -16,7 +16,10 @@ import { defaultFeedFilter } from './feed-record';
 const scriptureDatabase = openStandInDatabase();
 const records = {
   notes: [
-    { ...createNote('Psalm 23:4', '小组分享：Grace 100% 在２０２６年', 0), id: 'verseNote' },
+    {
+      ...createNote('Psalm 23:4', '小组分享：Grace 100% 在２０２６年 [a-c]^ 麻疯', 0),
+      id: 'verseNote',
+    },
     { ...createNote('Psalm 23:1-6', '媽媽最愛的詩', 6), id: 'rangeNote' },
   ],
   highlights: [
@@ -55,7 +58,7 @@ beforeEach(async () => {
   };
 });
 
-function loadPage({ query = null, offset = 0, ...filter } = {}) {
+function loadPage({ query = '', offset = 0, ...filter } = {}) {
   return loadFeedPage(context, { filter: { ...defaultFeedFilter, ...filter }, query, offset });
 }
 
@@ -90,6 +93,9 @@ test.each([
   ['Latin letters in any case or width', 'ｇＲＡＣＥ', ['verseNote']],
   ['full-width digits', '2026', ['verseNote']],
   ['a SQL wildcard literally', '%', ['verseNote']],
+  ['GLOB set syntax literally', '[a-c]^', ['verseNote']],
+  ['a GLOB wildcard literally', '*', []],
+  ['a spelling that the scripture search rewrites', '麻疯', ['verseNote']],
   ["a devotional's title", '清晨', ['journal', 'favoriteDevotion']],
   ['a reference', '诗23:1', ['rangeNote']],
   ['a book name', 'Romans', ['favorite']],

@@ -2,6 +2,14 @@ import type { DevotionalSummary } from '@/data/devotionals/devotional';
 import type { SqlExecutor } from '@/lib/database/database';
 
 import type { FeedFilter, FeedRecord, FeedType } from './feed-record';
+import type { FeedSearch } from './feed-search';
+import { searchConditionSql, searchTablesSql, serializeSearch } from './feed-search-sql';
+
+export interface FeedSelection {
+  filter: FeedFilter;
+  search: FeedSearch | null;
+  offset: number;
+}
 
 export const feedPageSize = 30;
 
@@ -21,20 +29,27 @@ const notesSql = `
   SELECT 'note' AS kind, ${commonColumns}, updatedAt, text, NULL AS color, ${nullJournalColumns}
   FROM notes`;
 
-// CROSS JOIN fixes the join order, so that the newest entries are read from journal_by_time.
-const journalSql = `
-  SELECT 'journal' AS kind, ${commonColumns}, updatedAt, text, NULL AS color, date, title, favourite
-  FROM journal CROSS JOIN devotionals USING (day)`;
-
 const hasTextSql = `trim(text, ' \t\r\n\u3000') != ''`;
 
-const sourcesByType: Record<FeedType, string[]> = {
-  all: [favoritesSql, highlightsSql, notesSql, `${journalSql} WHERE favourite OR ${hasTextSql}`],
-  favorite: [favoritesSql, `${journalSql} WHERE favourite`],
-  highlight: [highlightsSql],
-  note: [notesSql],
-  journal: [`${journalSql} WHERE ${hasTextSql}`],
-};
+function getSources(type: FeedType, isSearch: boolean): string[] {
+  // CROSS JOIN fixes the join order. A list reads only the newest entries, from journal_by_time. A
+  // search can read every entry, and in that order it would scan `devotionals` for each.
+  const tables = isSearch ? 'devotionals CROSS JOIN journal' : 'journal CROSS JOIN devotionals';
+  const journalSql = `
+    SELECT 'journal' AS kind, ${commonColumns}, updatedAt, text, NULL AS color, date, title, favourite
+    FROM ${tables} USING (day)`;
+
+  const sourcesByType: Record<FeedType, string[]> = {
+    all: [favoritesSql, highlightsSql, notesSql, `${journalSql} WHERE favourite OR ${hasTextSql}`],
+    favorite: [favoritesSql, `${journalSql} WHERE favourite`],
+    highlight: [highlightsSql],
+    note: [notesSql],
+    journal: [`${journalSql} WHERE ${hasTextSql}`],
+  };
+  return sourcesByType[type].map((source) =>
+    isSearch ? `SELECT * FROM (${source}) AS record WHERE ${searchConditionSql}` : source
+  );
+}
 
 const orderClauses: Record<FeedFilter['order'], string> = {
   newest: 'updatedAt DESC, book, chapter, verseStart, id',
@@ -49,15 +64,13 @@ export function serializeDevotionals(devotionals: ReadonlyMap<number, Devotional
 }
 
 /**
- * Returns the page that starts at `offset`, or every record if `offset` is omitted. SQLite merges
- * the sources in index order and stops when the page is full. Only the journal's canonical order
- * has no index.
+ * Returns the page that starts at `offset`. SQLite merges the sources in index order and stops when
+ * the page is full. Only the journal's canonical order has no index.
  */
 export function getFeedRecords(
   database: SqlExecutor,
   devotionalsJson: string,
-  { type, color, order }: FeedFilter,
-  offset?: number
+  { filter: { type, color, order }, search, offset }: FeedSelection
 ): Promise<FeedRecord[]> {
   return database.getAll<FeedRecord>(
     `WITH colorFilter AS (SELECT ? AS color),
@@ -66,9 +79,10 @@ export function getFeedRecords(
          value ->> 'book' AS book, value ->> 'chapter' AS chapter,
          value ->> 'verseStart' AS verseStart, value ->> 'verseEnd' AS verseEnd
        FROM json_each(?)
-     )
-     ${sourcesByType[type].join(' UNION ALL ')}
+     ),
+     ${searchTablesSql}
+     ${getSources(type, search !== null).join(' UNION ALL ')}
      ORDER BY ${orderClauses[order]} LIMIT ? OFFSET ?`,
-    [color, devotionalsJson, offset === undefined ? -1 : feedPageSize, offset ?? 0]
+    [color, devotionalsJson, search && serializeSearch(search), feedPageSize, offset]
   );
 }

@@ -53,7 +53,7 @@ export function NotesScreen(): ReactNode {
   const { t } = useTranslation('notes');
   const [filter, setFilter] = useState(defaultFeedFilter);
   const [searchText, setSearchText] = useState<string | null>(null);
-  const query = searchText?.trim() ?? null;
+  const query = searchText?.trim() ?? '';
   const feedQuery = useFeed(filter, query);
 
   const clearFilters = (): void => {
@@ -80,7 +80,7 @@ export function NotesScreen(): ReactNode {
         onChangeOrder={(order) => setFilter({ ...filter, order })}
       />
       <FeedFilters filter={filter} onChange={setFilter} />
-      {query !== null && query.length > maxQueryLength ? (
+      {query.length > maxQueryLength ? (
         <ScreenColumn>
           <Notice message={t('search.tooLong', { maxLength: maxQueryLength })} />
         </ScreenColumn>
@@ -90,7 +90,7 @@ export function NotesScreen(): ReactNode {
             feed.items.length > 0 ? (
               <FeedList feed={feed} onEndReached={loadNextPage} />
             ) : (
-              <NoMatchesState hasQuery={Boolean(feed.request.query)} onClear={clearFilters} />
+              <NoMatchesState hasQuery={feed.request.query !== ''} onClear={clearFilters} />
             )
           }
         </QueryContent>

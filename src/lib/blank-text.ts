@@ -1,0 +1,3 @@
+export function isBlankText(text: string): boolean {
+  return text.trim() === '';
+}
