@@ -32,6 +32,9 @@ test('prayer states', async ({ page, captureScreen }) => {
   await captureScreen('prayer-long-text');
 
   await page.getByRole('button', { name: '为远方读书的孩子' }).click();
-  await page.getByRole('button', { name: '删除祷告事项' }).click();
+  await page.getByLabel('标题').clear();
+  await page.getByLabel('详情').clear();
+  await captureScreen('prayer-emptied');
+  await page.getByRole('button', { name: '完成' }).click();
   await captureScreen('prayer-deleted');
 });

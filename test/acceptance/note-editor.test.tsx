@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { saveDelayMs } from '@/data/autosave/draft-store';
 
@@ -74,6 +74,35 @@ test('leaving deletes an emptied note, and Undo restores all of its text', async
   expect(await getNotes(services)).toEqual([note]);
 });
 
+test('Undo restores all of a new note that was erased gradually', async () => {
+  const services = await renderWithRecords(newNoteUrl);
+  for (const text of ['不致缺乏', '不', '']) await typeAndAutosave(text);
+  await pressControl('完成');
+
+  await pressControl('撤销');
+
+  expect(await getNotes(services)).toMatchObject([{ text: '不致缺乏' }]);
+});
+
+test('pasted text is stored without NUL characters', async () => {
+  const services = await renderWithRecords(newNoteUrl);
+
+  await typeAndAutosave('不致\0缺乏');
+
+  expect(await getNotes(services)).toMatchObject([{ text: '不致缺乏' }]);
+});
+
+test('a double tap on a row opens one editor', async () => {
+  await renderWithRecords('/notes', { notes: [note] });
+  const row = screen.getByLabelText(/^笔记, /);
+  fireEvent.press(row);
+  await pressElement(row);
+
+  await pressControl('完成');
+
+  expect(screen).toHavePathname('/notes');
+});
+
 test('Delete removes the note although an edit is unsaved', async () => {
   const services = await openStoredNote();
   await typeText('我的笔记', '还没保存');
@@ -115,6 +144,16 @@ test('Discard removes a new note, and Undo restores its unsaved text', async () 
   await pressControl('撤销');
 
   expect(await getNotes(services)).toMatchObject([{ text: '不致缺乏' }]);
+});
+
+test('Done does not close a note that cannot be saved', async () => {
+  const services = await renderWithRecords(newNoteUrl);
+  services.storage.condition = 'failingWrites';
+  await typeText('我的笔记', '不致缺乏');
+
+  await pressControl('完成');
+
+  expect(screen).toHavePathname('/note/new');
 });
 
 test('Retry saves a note after a failed write', async () => {

@@ -89,6 +89,18 @@ test('Undo restores a deleted row', async () => {
   expect(getRowTitles()).toEqual(['笔记, 诗篇 23:4']);
 });
 
+test('a failed Undo offers Retry', async () => {
+  const services = await renderWithRecords('/notes', { notes: [note] });
+  await deleteRow(/^笔记, 诗篇 23:4/);
+  services.storage.condition = 'failingWrites';
+  await pressControl('撤销');
+  services.storage.condition = 'working';
+
+  await pressControl('重试');
+
+  expect(getRowTitles()).toEqual(['笔记, 诗篇 23:4']);
+});
+
 test('a failed deletion is reported and the row remains', async () => {
   const services = await renderWithRecords('/notes', { notes: [note] });
   services.storage.condition = 'failingWrites';

@@ -46,6 +46,11 @@ async function renderNewEditor() {
   return services;
 }
 
+async function typeAndAutosave(label, text) {
+  await typeText(label, text);
+  await advanceTime(saveDelayMs);
+}
+
 test('an empty list invites the first prayer', async () => {
   await renderPrayerList();
 
@@ -76,23 +81,59 @@ test('leaving a new prayer blank adds nothing', async () => {
 test('an edit is saved while the editor stays open', async () => {
   const services = await renderEditor(prayer);
 
-  await typeText('详情', '结果正常。');
-  await advanceTime(saveDelayMs);
+  await typeAndAutosave('详情', '结果正常。');
 
   expect(await getPrayers(services.recordsDatabase)).toEqual([{ ...prayer, detail: '结果正常。' }]);
 });
 
-test('clearing all text and typing again retains the status and dates', async () => {
-  const services = await renderEditor({ ...answeredPrayer, detail: '' });
-  await typeText('标题', '');
-  await advanceTime(saveDelayMs);
+describe('an emptied prayer', () => {
+  let services;
 
-  await typeText('标题', '妈妈的健康');
-  await advanceTime(saveDelayMs);
+  beforeEach(async () => {
+    services = await renderEditor(answeredPrayer);
+    await typeAndAutosave('标题', '家');
+    await typeAndAutosave('标题', '');
+    await typeAndAutosave('详情', '');
+  });
 
-  expect(await getPrayers(services.recordsDatabase)).toEqual([
-    { ...answeredPrayer, title: '妈妈的健康', detail: '' },
-  ]);
+  test('is not deleted by autosave', async () => {
+    expect(await getPrayers(services.recordsDatabase)).toMatchObject([{ detail: prayer.detail }]);
+    expect(screen.getByText(/离开时会删除/)).toBeVisible();
+  });
+
+  test('is deleted on leaving', async () => {
+    await pressControl('返回');
+
+    expect(await getPrayers(services.recordsDatabase)).toEqual([]);
+  });
+
+  test('is restored by Undo with all of its text', async () => {
+    await pressControl('完成');
+
+    await pressControl('撤销');
+
+    expect(await getPrayers(services.recordsDatabase)).toEqual([answeredPrayer]);
+  });
+
+  test('retains its status and dates when it gets a new title', async () => {
+    await typeText('标题', '妈妈的健康');
+
+    await pressControl('返回');
+
+    expect(await getPrayers(services.recordsDatabase)).toEqual([
+      { ...answeredPrayer, title: '妈妈的健康', detail: '' },
+    ]);
+  });
+});
+
+test('a double tap on Done closes only the editor', async () => {
+  await renderEditor(prayer);
+  await typeText('详情', '结果正常。');
+
+  fireEvent.press(screen.getByRole('button', { name: '完成' }));
+  await pressControl('完成');
+
+  expect(screen).toHavePathname('/prayers');
 });
 
 test('the editor stays open and offers Retry when the save fails', async () => {
@@ -117,6 +158,15 @@ test.each([
   await pressControl(`${status} 1`, 'radio');
 
   expect(screen.getByText(expectedPeriod)).toBeVisible();
+});
+
+test('the date answered survives a mistaken change of status', async () => {
+  const services = await renderEditor(answeredPrayer);
+  await pressControl('祷告中', 'radio');
+
+  await pressControl('蒙应允', 'radio');
+
+  expect(await getPrayers(services.recordsDatabase)).toEqual([answeredPrayer]);
 });
 
 test('the date answered can be corrected', async () => {

@@ -159,6 +159,17 @@ describe('autosave', () => {
     expect(getJournalInput()).toHaveProp('defaultValue', '主是我的牧者');
   });
 
+  test('restores text that was erased and saved', async () => {
+    await typeText(journalLabel, '');
+    await advanceTime(saveDelayMs);
+
+    await pressControl('恢复文字');
+    await advanceTime(saveDelayMs);
+
+    expect(getJournalInput()).toHaveDisplayValue('主是我的牧者');
+    expect(await getStoredJournalText(services)).toBe('主是我的牧者');
+  });
+
   test('keeps unsaved text when the favourite is toggled', async () => {
     await pressControl('收藏这篇灵修');
     await advanceTime(saveDelayMs);

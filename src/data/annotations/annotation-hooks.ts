@@ -2,6 +2,8 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/services-context';
 import { createRecordsKey, useRecordsMutation, useRecordsQuery } from '@/data/query/record-hooks';
+import { useUndoableMutation } from '@/data/query/use-undoable-mutation';
+import type { UndoableMutation } from '@/data/query/use-undoable-mutation';
 import { i18n } from '@/i18n/i18n';
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { getCurrentTimestamp } from '@/lib/dates/timestamp';
@@ -13,8 +15,6 @@ import { annotationTables, getChapterAnnotations } from './annotation-queries';
 import type { ChapterAnnotations } from './chapter-annotations';
 import { deleteFavorite, saveFavorite } from './favorite-queries';
 import { clearHighlights, saveHighlight } from './highlight-queries';
-import { useUndoableMutation } from './use-undoable-mutation';
-import type { UndoableMutation } from './use-undoable-mutation';
 
 interface HighlightChange {
   range: VerseRange;

@@ -1,20 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/services-context';
 import { useAutosave } from '@/data/autosave/use-autosave';
 import type { Autosave } from '@/data/autosave/use-autosave';
+import { useEditorExit } from '@/data/autosave/use-editor-exit';
 import { createRecordsKey } from '@/data/query/record-hooks';
+import { useUndoableMutation } from '@/data/query/use-undoable-mutation';
 import { i18n } from '@/i18n/i18n';
+import { isBlankText } from '@/lib/blank-text';
 import { upsertRecords } from '@/lib/database/records-database';
 import { getCurrentTimestamp } from '@/lib/dates/timestamp';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 import type { Note } from './annotation';
 import { deleteAnnotations, getAnnotationRow } from './annotation-queries';
-import { isBlankText, selectUndoVersion } from './note-rules';
-import { useUndoableMutation } from './use-undoable-mutation';
 
 export type NoteExitAction = 'delete' | 'discard';
 
@@ -61,9 +62,9 @@ export function useNoteEdit(id: string, range: VerseRange, storedNote: Note | nu
   const { mutate: runExitAction } = useUndoableMutation(
     ['notes'],
     async (transaction, action: NoteExitAction) => {
-      const editedNote = createNote(autosave.text);
-      const undoVersion = selectUndoVersion({ initialNote, storedNote, editedNote });
-      if (!undoVersion) return null;
+      const text = isBlankText(autosave.text) ? autosave.undoText : autosave.text;
+      if (isBlankText(text)) return null;
+      const undoVersion = text === initialNote?.text ? initialNote : createNote(text);
 
       if (action === 'discard' && initialNote) {
         await upsertRecords(transaction, 'notes', [initialNote]);
@@ -79,14 +80,12 @@ export function useNoteEdit(id: string, range: VerseRange, storedNote: Note | nu
 
   const isEmptied = storedNote !== null && isBlankText(autosave.text);
 
-  const finishEdit = useEffectEvent(async () => {
+  useEditorExit(async () => {
     const action = exitActionRef.current ?? (isEmptied ? 'delete' : null);
     if (action === null) return;
     await autosave.discardDraft();
     runExitAction(action);
   });
-
-  useEffect(() => () => void finishEdit(), []);
 
   return {
     autosave,

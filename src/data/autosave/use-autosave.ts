@@ -6,6 +6,7 @@ import { useServices } from '@/contexts/services-context';
 import { useRecordsMutation } from '@/data/query/record-hooks';
 import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { i18n } from '@/i18n/i18n';
+import { isBlankText } from '@/lib/blank-text';
 import type { Database, SqlExecutor } from '@/lib/database/database';
 import type { RecordTable } from '@/lib/database/records-database';
 import { showToast } from '@/lib/toast';
@@ -27,10 +28,14 @@ type AutosaveStatus = 'empty' | 'saving' | 'saved' | 'failed';
 export interface Autosave {
   /** The text in the input, saved or not. */
   text: string;
+  /** What Undo restores while `text` is blank. */
+  undoText: string;
   status: AutosaveStatus;
   /** The input's `key`. It changes only when the text is changed from outside the input. */
   inputKey: string;
   inputProps: { text: string; onChangeText: (text: string) => void };
+  /** Replaces the text with `undoText`. */
+  restoreText: () => void;
   /** Writes any unsaved edit immediately. Resolves to false if the write fails. */
   saveDraft: () => Promise<boolean>;
   /** Drops any unsaved edit. Await it before deleting or reverting the record. */
@@ -56,19 +61,24 @@ async function saveOrShowFailure(store: DraftStore, key: string): Promise<void> 
 
 function getStatus(draft: { hasFailed: boolean } | undefined, text: string): AutosaveStatus {
   if (draft) return draft.hasFailed ? 'failed' : 'saving';
-  return text.trim() === '' ? 'empty' : 'saved';
+  return isBlankText(text) ? 'empty' : 'saved';
 }
 
 /** Saves one text column while it is typed, on leaving the screen and on leaving the app. */
 export function useAutosave({ table, fieldKey, storedText, writeText }: AutosaveOptions): Autosave {
   const store = getDraftStore(useServices().recordsDatabase);
   const key = `${table} ${fieldKey}`;
-  const { mutateAsync } = useRecordsMutation([table], writeText, { meta: { errorMessage: null } });
+  const { mutateAsync } = useRecordsMutation(
+    [table],
+    // On iOS, expo-sqlite reads a column only up to its first NUL, which pasted text can contain.
+    (transaction, draftText: string) => writeText(transaction, draftText.replaceAll('\0', '')),
+    { meta: { errorMessage: null } }
+  );
 
   // A covered screen ignores the draft, or its input would remount on another editor's keystrokes.
   const isFocused = useIsFocused();
   const draft = useStore(store.drafts, (drafts) => (isFocused ? drafts[key] : undefined));
-  const { text, revision, setTypedText } = useInputText(storedText, draft?.text);
+  const { text, undoText, revision, setTypedText } = useInputText(storedText, draft?.text);
 
   useFocusEffect(useCallback(() => () => void saveOrShowFailure(store, key), [store, key]));
 
@@ -83,9 +93,11 @@ export function useAutosave({ table, fieldKey, storedText, writeText }: Autosave
 
   return {
     text,
+    undoText,
     status: getStatus(draft, text),
     inputKey: `${key} ${revision}`,
     inputProps: { text, onChangeText },
+    restoreText: () => store.editDraft(key, undoText, mutateAsync),
     saveDraft: () => store.saveDraft(key),
     discardDraft: () => store.discardDraft(key),
   };

@@ -1,8 +1,12 @@
 import { useState } from 'react';
 
+import { selectUndoText } from './undo-text';
+
 interface InputText {
   /** The text that the input shows. */
   text: string;
+  /** The text as it was before the user began to erase it. */
+  undoText: string;
   /** Changes when the input must be remounted with `text`. */
   revision: number;
   setTypedText: (text: string) => void;
@@ -13,7 +17,8 @@ interface InputText {
  * applies only when it changes, because a query can lag behind the write that removed the draft.
  */
 export function useInputText(storedText: string, draftText: string | undefined): InputText {
-  const [input, setInput] = useState({ text: draftText ?? storedText, revision: 0 });
+  const initialText = draftText ?? storedText;
+  const [input, setInput] = useState({ text: initialText, undoText: initialText, revision: 0 });
   const [previousStoredText, setPreviousStoredText] = useState(storedText);
 
   const hasStoredTextChanged = storedText !== previousStoredText;
@@ -21,8 +26,15 @@ export function useInputText(storedText: string, draftText: string | undefined):
 
   const latestText = draftText ?? (hasStoredTextChanged ? storedText : input.text);
   if (latestText !== input.text) {
-    setInput({ text: latestText, revision: input.revision + 1 });
+    setInput({ text: latestText, undoText: latestText, revision: input.revision + 1 });
   }
 
-  return { ...input, setTypedText: (text) => setInput((current) => ({ ...current, text })) };
+  const setTypedText = (text: string): void =>
+    setInput((current) => ({
+      ...current,
+      text,
+      undoText: selectUndoText(current.undoText, current.text, text),
+    }));
+
+  return { ...input, setTypedText };
 }

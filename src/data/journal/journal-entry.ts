@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isBlankText } from '@/lib/blank-text';
 import { recordIdSchema } from '@/lib/database/record-id';
 import { calendarDateSchema } from '@/lib/dates/calendar-date';
 import { timestampSchema } from '@/lib/dates/timestamp';
@@ -24,5 +25,5 @@ export function parseJournalRow(row: JournalRow): JournalEntry {
 }
 
 export function hasJournalText({ text }: JournalEntry): boolean {
-  return text.trim() !== '';
+  return !isBlankText(text);
 }

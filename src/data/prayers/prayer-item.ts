@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isBlankText } from '@/lib/blank-text';
 import { recordIdSchema } from '@/lib/database/record-id';
 import { countDaysBetween, toCalendarDate } from '@/lib/dates/calendar-date';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
@@ -28,6 +29,10 @@ interface PrayerPeriod {
   answeredDate: CalendarDate | null;
   /** Includes both the first and the last day. */
   dayCount: number;
+}
+
+export function hasPrayerText({ title, detail }: PrayerText): boolean {
+  return !isBlankText(title + detail);
 }
 
 /** Archiving retains `answeredAt`, and returning to `praying` clears it. */

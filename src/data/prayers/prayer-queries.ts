@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/lib/database/database';
 import { upsertRecords } from '@/lib/database/records-database';
 
+import { hasPrayerText } from './prayer-item';
 import type { PrayerItem, PrayerProgress, PrayerText } from './prayer-item';
 
 /** Returns all items, most recently answered or created first. */
@@ -19,14 +20,13 @@ export function savePrayer(database: SqlExecutor, prayer: PrayerItem): Promise<v
   return upsertRecords(database, 'prayers', [prayer]);
 }
 
-/** Returns the deleted item, or null if `id` does not exist. */
-export function deletePrayer(database: SqlExecutor, id: string): Promise<PrayerItem | null> {
-  return database.getFirst('DELETE FROM prayers WHERE id = ? RETURNING *', [id]);
+export function deletePrayer(database: SqlExecutor, id: string): Promise<void> {
+  return database.run('DELETE FROM prayers WHERE id = ?', [id]);
 }
 
 /**
- * Applies `changes` to the stored item, or to `fallback` if no item has its id. An item that is
- * left without text is deleted.
+ * Applies `changes` to the stored item, or to `fallback` if no item has its id. Changes that would
+ * leave the item without text are ignored.
  */
 export async function savePrayerText(
   database: SqlExecutor,
@@ -36,10 +36,8 @@ export async function savePrayerText(
   const storedPrayer = await database.getFirst<PrayerItem>('SELECT * FROM prayers WHERE id = ?', [
     fallback.id,
   ]);
-  const prayer = { ...fallback, title: '', detail: '', ...storedPrayer, ...changes };
-
-  if ((prayer.title + prayer.detail).trim() === '') await deletePrayer(database, prayer.id);
-  else await savePrayer(database, prayer);
+  const prayer = { ...fallback, ...storedPrayer, ...changes };
+  if (hasPrayerText(prayer)) await savePrayer(database, prayer);
 }
 
 export function savePrayerProgress(

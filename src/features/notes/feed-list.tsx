@@ -1,4 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +24,7 @@ export function FeedList({ feed: { items, request }, onEndReached }: FeedListPro
   const { formatBook } = useReferenceFormatter();
   const { mutate: deleteRecord } = useDeleteFeedRecord(type);
   const listRef = useRef<FlashListRef<FeedItem>>(null);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

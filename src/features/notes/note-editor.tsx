@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { EditorDoneButton } from '@/components/editor-done-button';
 import { StackHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
@@ -25,7 +26,7 @@ interface NoteEditorProps {
 }
 
 export function NoteEditor({ id, range, storedNote }: NoteEditorProps): ReactNode {
-  const { t } = useTranslation(['notes', 'common']);
+  const { t } = useTranslation('notes');
   const { autosave, hasChanges, isEmptied, setExitAction } = useNoteEdit(id, range, storedNote);
 
   const leaveEditor = (action: NoteExitAction): void => {
@@ -36,12 +37,16 @@ export function NoteEditor({ id, range, storedNote }: NoteEditorProps): ReactNod
   return (
     <Screen>
       <StackHeader title={t('editor.title')}>
-        <Button
-          variant="plain"
-          label={t('common:actions.done')}
-          style={styles.textButton}
-          onPress={goBack}
-        />
+        {storedNote && (
+          <IconButton
+            icon="trash-2"
+            size={20}
+            color="textSecondary"
+            label={t('editor.delete')}
+            onPress={() => leaveEditor('delete')}
+          />
+        )}
+        <EditorDoneButton autosaves={[autosave]} />
       </StackHeader>
       <ScreenScrollView>
         <NotePassage range={range} />
@@ -59,26 +64,15 @@ export function NoteEditor({ id, range, storedNote }: NoteEditorProps): ReactNod
         {isEmptied && <Notice message={t('editor.emptied')} />}
         <View style={styles.footer}>
           {!isEmptied && <SaveStatus autosaves={[autosave]} />}
-          <View style={styles.actions}>
-            {hasChanges && (
-              <Button
-                variant="plain"
-                icon="rotate-ccw"
-                label={t('editor.discard')}
-                style={styles.textButton}
-                onPress={() => leaveEditor('discard')}
-              />
-            )}
-            {storedNote && (
-              <IconButton
-                icon="trash-2"
-                size={20}
-                color="textSecondary"
-                label={t('editor.delete')}
-                onPress={() => leaveEditor('delete')}
-              />
-            )}
-          </View>
+          {hasChanges && (
+            <Button
+              variant="plain"
+              icon="rotate-ccw"
+              label={t('editor.discard')}
+              style={styles.discard}
+              onPress={() => leaveEditor('discard')}
+            />
+          )}
         </View>
       </ScreenScrollView>
     </Screen>
@@ -88,12 +82,11 @@ export function NoteEditor({ id, range, storedNote }: NoteEditorProps): ReactNod
 const styles = StyleSheet.create({
   input: { minHeight: 168 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: -spacing.sm },
-  textButton: { flexShrink: 1, minHeight: minTouchTarget, paddingHorizontal: spacing.md },
-  actions: {
+  discard: {
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
+    minHeight: minTouchTarget,
     marginLeft: 'auto',
     marginRight: -spacing.md,
+    paddingHorizontal: spacing.md,
   },
 });

@@ -5,11 +5,11 @@ import { openPassage } from '@/lib/navigation';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 export function openNewNote({ book, chapter, verseStart, verseEnd }: VerseRange): void {
-  router.push({ pathname: '/note/new', params: { book, chapter, verseStart, verseEnd } });
+  router.navigate({ pathname: '/note/new', params: { book, chapter, verseStart, verseEnd } });
 }
 
 export function openNote(id: string): void {
-  router.push({ pathname: '/note/[id]', params: { id } });
+  router.navigate({ pathname: '/note/[id]', params: { id } });
 }
 
 export function openFeedRecord(record: FeedRecord): void {
@@ -20,6 +20,6 @@ export function openFeedRecord(record: FeedRecord): void {
     case 'note':
       return openNote(record.id);
     case 'journal':
-      return router.push({ pathname: '/devotional/[date]', params: { date: record.date } });
+      return router.navigate({ pathname: '/devotional/[date]', params: { date: record.date } });
   }
 }

@@ -27,7 +27,7 @@ export function PrayerCard({ prayer, today, onDelete }: PrayerCardProps): ReactN
     <SwipeableCard
       recordId={prayer.id}
       style={styles.card}
-      onPress={() => router.push({ pathname: '/prayers/[id]', params: { id: prayer.id } })}
+      onPress={() => router.navigate({ pathname: '/prayers/[id]', params: { id: prayer.id } })}
       onDelete={onDelete}
     >
       <IconBadge icon={icon} tone={tone} />

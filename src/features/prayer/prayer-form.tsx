@@ -4,62 +4,48 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TextInput } from 'react-native';
 
-import { Button } from '@/components/button';
+import { EditorDoneButton } from '@/components/editor-done-button';
 import { StackHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
 import { SaveStatus } from '@/components/save-status';
 import { Screen, ScreenScrollView } from '@/components/screen';
 import { TextField } from '@/components/text-field';
-import { spacing } from '@/constants/layout';
-import { useDeletePrayer, usePrayerAutosave } from '@/data/prayers/prayer-hooks';
 import type { PrayerItem } from '@/data/prayers/prayer-item';
+import { usePrayerEdit } from '@/data/prayers/use-prayer-edit';
 import { goBack } from '@/lib/navigation';
 
 import { PrayerStatusCard } from './prayer-status-card';
 
 interface PrayerFormProps {
   prayer: PrayerItem;
-  /** An item has a row only while it has text. */
-  recordState: 'new' | 'stored' | 'emptied';
+  /** False until a new item is first saved. */
+  isStored: boolean;
 }
 
-export function PrayerForm({ prayer, recordState }: PrayerFormProps): ReactNode {
-  const { t } = useTranslation(['prayer', 'common']);
+export function PrayerForm({ prayer, isStored }: PrayerFormProps): ReactNode {
+  const { t } = useTranslation('prayer');
   const detailInputRef = useRef<TextInput>(null);
-  const title = usePrayerAutosave(prayer, 'title');
-  const detail = usePrayerAutosave(prayer, 'detail');
-  const { mutate: deletePrayer } = useDeletePrayer();
+  const { title, detail, isEmptied, requestDeletion } = usePrayerEdit(prayer, isStored);
 
-  const saveAndClose = async (): Promise<boolean> => {
-    const isSaved = (await title.saveDraft()) && (await detail.saveDraft());
-    if (isSaved) goBack();
-    return isSaved;
-  };
-
-  // Saving first lets Undo restore the latest text.
-  const closeAndDelete = async (): Promise<void> => {
-    if (await saveAndClose()) deletePrayer(prayer.id);
+  const deleteAndClose = (): void => {
+    requestDeletion();
+    goBack();
   };
 
   return (
     <Screen>
       <StackHeader title={t('editor.title')}>
-        {recordState === 'stored' && (
+        {isStored && (
           <IconButton
             icon="trash-2"
             size={20}
             color="textSecondary"
             label={t('editor.delete')}
-            onPress={() => void closeAndDelete()}
+            onPress={deleteAndClose}
           />
         )}
-        <Button
-          variant="plain"
-          label={t('common:actions.done')}
-          style={styles.doneButton}
-          onPress={() => void saveAndClose()}
-        />
+        <EditorDoneButton autosaves={[title, detail]} />
       </StackHeader>
       <ScreenScrollView>
         <TextField
@@ -67,7 +53,7 @@ export function PrayerForm({ prayer, recordState }: PrayerFormProps): ReactNode 
           {...title.inputProps}
           label={t('editor.titleLabel')}
           placeholder={t('editor.titlePlaceholder')}
-          autoFocus={recordState === 'new'}
+          autoFocus={!isStored}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => detailInputRef.current?.focus()}
@@ -83,16 +69,15 @@ export function PrayerForm({ prayer, recordState }: PrayerFormProps): ReactNode 
             scrollEnabled={false}
             style={styles.detail}
           />
-          <SaveStatus autosaves={[title, detail]} />
+          {!isEmptied && <SaveStatus autosaves={[title, detail]} />}
         </View>
-        {recordState === 'stored' && <PrayerStatusCard prayer={prayer} />}
-        {recordState === 'emptied' && <Notice message={t('editor.emptied')} />}
+        {isEmptied && <Notice message={t('editor.emptied')} />}
+        {isStored && !isEmptied && <PrayerStatusCard prayer={prayer} />}
       </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  doneButton: { paddingHorizontal: spacing.md },
   detail: { minHeight: 160 },
 });

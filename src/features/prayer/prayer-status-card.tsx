@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { spacing } from '@/constants/layout';
 import { useSavePrayerProgress } from '@/data/prayers/prayer-hooks';
 import { applyPrayerStatus, getPrayerPeriod, prayerStatuses } from '@/data/prayers/prayer-item';
-import type { PrayerItem } from '@/data/prayers/prayer-item';
+import type { PrayerItem, PrayerStatus } from '@/data/prayers/prayer-item';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useToday } from '@/hooks/use-today';
 import { parseCalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
@@ -27,6 +27,11 @@ export function PrayerStatusCard({ prayer }: { prayer: PrayerItem }): ReactNode 
   const { mutate: saveProgress } = useSavePrayerProgress();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { startDate, answeredDate } = getPrayerPeriod(prayer, today);
+
+  // `praying` clears the date answered, which must survive a mistaken tap on that status.
+  const [initialAnsweredAt] = useState(prayer.answeredAt);
+  const saveStatus = (status: PrayerStatus): void =>
+    saveProgress(applyPrayerStatus(prayer, status, initialAnsweredAt ?? getCurrentTimestamp()));
 
   const saveAnsweredDate = (value: Date): void => {
     const date = toCalendarDate(value);
@@ -50,9 +55,7 @@ export function PrayerStatusCard({ prayer }: { prayer: PrayerItem }): ReactNode 
             selectedValue={prayer.status}
             getLabel={(status) => t(`statuses.${status}`)}
             chipStyle={styles.chip}
-            onSelect={(status) =>
-              saveProgress(applyPrayerStatus(prayer, status, getCurrentTimestamp()))
-            }
+            onSelect={saveStatus}
           />
           <PrayerPeriodText prayer={prayer} today={today} />
         </View>

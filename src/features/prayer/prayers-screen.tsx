@@ -38,7 +38,7 @@ export function PrayersScreen(): ReactNode {
 
   const addPrayer = (): void => {
     setSelectedStatus('praying');
-    router.push('/prayers/new');
+    router.navigate('/prayers/new');
   };
 
   const prayers = filterPrayers(selectedStatus);
@@ -79,7 +79,7 @@ export function PrayersScreen(): ReactNode {
               data={prayers}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => (
-                <PrayerCard prayer={item} today={today} onDelete={() => deletePrayer(item.id)} />
+                <PrayerCard prayer={item} today={today} onDelete={() => deletePrayer(item)} />
               )}
             />
           )

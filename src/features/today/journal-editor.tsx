@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
+import { Chip } from '@/components/chip';
 import { QueryContent } from '@/components/query-content';
 import { SaveStatus } from '@/components/save-status';
 import { TextField } from '@/components/text-field';
 import { useJournalAutosave, useJournalEntry } from '@/data/journal/journal-hooks';
+import { isBlankText } from '@/lib/blank-text';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 
 import { SectionHeading } from './section-heading';
@@ -22,11 +24,16 @@ function JournalField({
 }: JournalEditorProps & { storedText: string }): ReactNode {
   const { t } = useTranslation(['today', 'common']);
   const autosave = useJournalAutosave(date, storedText);
+  const isEmptied = isBlankText(autosave.text) && !isBlankText(autosave.undoText);
 
   return (
     <>
       <SectionHeading title={t('journal.title')}>
-        <SaveStatus autosaves={[autosave]} />
+        {isEmptied ? (
+          <Chip icon="rotate-ccw" label={t('journal.restore')} onPress={autosave.restoreText} />
+        ) : (
+          <SaveStatus autosaves={[autosave]} />
+        )}
       </SectionHeading>
       <TextField
         key={autosave.inputKey}
