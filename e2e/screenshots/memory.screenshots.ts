@@ -13,7 +13,7 @@ test('memory cards @main', async ({ page, t, captureScreen }) => {
   await pressButton('memory:review.flip');
   await captureScreen('memory-back');
   await pressButton('memory:deck.title');
-  await page.getByRole('checkbox').last().click();
+  await page.getByRole('checkbox', { name: '4:6–7' }).click();
   await captureScreen('memory-deck');
   await pressButton('actions.back');
   await pressButton('memory:review.again');

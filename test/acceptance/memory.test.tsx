@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { flipDurationMs } from '@/features/memory/flip-view';
+
 import { createFavorite } from '../support/annotation-records';
 import { renderWithRecords } from '../support/annotation-screens';
-import { pressControl, setAppState } from '../support/render-app';
+import { advanceTime, pressControl, setAppState } from '../support/render-app';
 
 const verseText = '耶和华是我的牧者，\n我必不致缺乏。';
 
@@ -12,6 +14,7 @@ function openDeckOf(...favorites) {
 
 async function flipAndGrade(gradeLabel) {
   await pressControl('翻面');
+  await advanceTime(flipDurationMs);
   await pressControl(gradeLabel);
 }
 
@@ -36,7 +39,16 @@ test('Hint shows the first character of each clause', async () => {
 
   await pressControl('提示');
 
-  expect(screen.getByText(/^耶＿+，\s我＿+。$/)).toBeVisible();
+  expect(screen.getByRole('button', { name: /诗篇 23:1/ })).toHaveTextContent('诗篇 23:1耶…我…');
+});
+
+test('the second tap of a double tap on Flip does not grade the card', async () => {
+  await openDeckOf(createFavorite('Psalm 23:1'));
+  await pressControl('翻面');
+
+  await pressControl('记住了');
+
+  expect(screen.getByText('今天还有 1 张')).toBeVisible();
 });
 
 test('grading advances to the front of the next card', async () => {

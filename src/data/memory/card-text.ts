@@ -11,9 +11,6 @@ export function splitCardLines(text: string, maxLineLength: number): string[] {
   return canFit ? lines : [text];
 }
 
-/** Masks all but the first character of each clause. Punctuation and length are preserved. */
-export function createHint(text: string): string {
-  return text.replace(clausePattern, (clause) =>
-    Array.from(clause, (character, index) => (index === 0 ? character : '＿')).join('')
-  );
+export function getClauseInitials(text: string): string[] {
+  return text.match(clausePattern)?.flatMap((clause) => Array.from(clause).slice(0, 1)) ?? [];
 }

@@ -7,12 +7,12 @@ import { serifFonts } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { useTheme } from '@/contexts/theme-context';
-import { createHint } from '@/data/memory/card-text';
 import type { MemoryCard } from '@/data/memory/memory-queries';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import { scriptLanguages } from '@/i18n/languages';
 import { getVerseId } from '@/lib/scripture/verse-id';
 
+import { CardHint } from './card-hint';
 import { CardText } from './card-text';
 import { MemoryLevel } from './memory-level';
 
@@ -58,11 +58,7 @@ export function CardFront({
           >
             {formatRange(favorite)}
           </Text>
-          {isHintShown ? (
-            <CardText text={createHint(text)} />
-          ) : (
-            <MemoryLevel box={favorite.memoryBox} />
-          )}
+          {isHintShown ? <CardHint text={text} /> : <MemoryLevel box={favorite.memoryBox} />}
         </FaceContent>
       </View>
       <Pressable
@@ -98,7 +94,7 @@ export function CardBack({ card: { favorite, text }, onPress }: CardFaceProps): 
 const styles = StyleSheet.create({
   face: { flex: 1, borderRadius: radii.sheet },
   // Below this height the gradient is too light for white text.
-  sky: { height: '70%', paddingHorizontal: 11 },
+  sky: { height: '70%' },
   landscape: { flex: 1 },
   back: { padding: spacing.sm, borderWidth: 1 },
   frame: { flex: 1, borderWidth: 2, borderRadius: radii.card, overflow: 'hidden' },
@@ -109,7 +105,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.screen,
+    paddingVertical: spacing.sm,
   },
   text: { textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ import { useToday } from '@/hooks/use-today';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 import { CardBack, CardFront } from './card-faces';
-import { FlipView } from './flip-view';
+import { flipDurationMs, FlipView } from './flip-view';
 import { useDueDateFormatter } from './use-due-date-formatter';
 
 interface CardReviewProps {
@@ -26,6 +26,13 @@ function GradeButtons({ card, onGrade }: CardReviewProps): ReactNode {
   const { t } = useTranslation('memory');
   const formatDueDate = useDueDateFormatter();
   const today = useToday();
+
+  // These buttons replace Flip, so a double tap on it would otherwise grade the card.
+  const [isFlipping, setIsFlipping] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsFlipping(false), flipDurationMs);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <View style={styles.actions}>
@@ -39,6 +46,7 @@ function GradeButtons({ card, onGrade }: CardReviewProps): ReactNode {
             <Button
               variant={grade === 'known' ? 'primary' : 'secondary'}
               label={t(`review.${grade}`)}
+              disabled={isFlipping}
               onPress={() => onGrade(gradedFavorite)}
             />
           </View>

@@ -5,6 +5,7 @@ import { ReadingText } from '@/components/reading-text';
 import { maxContentWidth } from '@/constants/layout';
 import { splitCardLines } from '@/data/memory/card-text';
 import { useReadingState } from '@/data/reading/reading-store';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 
 const textScale = 1.05;
 const letterSpacing = 1.5;
@@ -16,10 +17,12 @@ const horizontalInset = 88;
 export function CardText({ text }: { text: string }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const fontSize = useReadingState((state) => state.fontSize);
+  const isShortWindow = useIsShortWindow();
 
   const characterWidth = fontSize * textScale * fontScale + letterSpacing;
   const availableWidth = Math.min(width, maxContentWidth) - horizontalInset;
-  const lines = splitCardLines(text, Math.floor(availableWidth / characterWidth));
+  const maxLineLength = Math.floor(availableWidth / characterWidth);
+  const lines = isShortWindow ? [text] : splitCardLines(text, maxLineLength);
   const textAlign = lines.length > 1 ? 'center' : 'left';
 
   return (

@@ -8,7 +8,7 @@ interface FlipViewProps {
   back: ReactNode;
 }
 
-const flipDurationMs = 320;
+export const flipDurationMs = 320;
 
 function Face({ angle, children }: { angle: number; children: ReactNode }): ReactNode {
   const isHidden = angle !== 0;

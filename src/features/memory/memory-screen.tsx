@@ -17,7 +17,7 @@ import { ReviewSession } from './review-session';
 import { useDueDateFormatter } from './use-due-date-formatter';
 
 function openDeck(): void {
-  router.push('/memory/deck');
+  router.navigate('/memory/deck');
 }
 
 function ReviewContent({ state }: { state: ReviewState }): ReactNode {
