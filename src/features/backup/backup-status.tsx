@@ -29,5 +29,12 @@ export function BackupStatus(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.lg, paddingBottom: 72, borderRadius: radii.card },
+  // With a lower minHeight, the scene does not reach the sides of the widest column.
+  card: {
+    minHeight: 164,
+    gap: spacing.xs,
+    padding: spacing.lg,
+    paddingBottom: 72,
+    borderRadius: radii.card,
+  },
 });

@@ -68,6 +68,7 @@ export function PlanStatistics({ days, missedDayCount, today }: PlanStatisticsPr
 
   const getEndDateLabel = (): string => {
     if (doneDayCount === days.length) return t('statistics.lastDay');
+    if (endDate < today) return t('statistics.passedEndDate');
     const year = parseCalendarDate(endDate).getFullYear();
     const isCurrentYear = year === parseCalendarDate(today).getFullYear();
     return isCurrentYear ? t('statistics.endDate') : t('statistics.endDateInYear', { year });

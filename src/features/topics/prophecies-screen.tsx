@@ -1,37 +1,33 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ChipGroup } from '@/components/chip-group';
 import { StackHeader } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen, ScreenColumn } from '@/components/screen';
-import { spacing } from '@/constants/layout';
+import { minTabletWidth, spacing } from '@/constants/layout';
 import type { ProphecyGroup } from '@/data/topics/prophecy';
 import { useProphecyGroups } from '@/data/topics/topic-hooks';
-import { useIsTablet } from '@/hooks/use-is-tablet';
 
 import { ProphecyList } from './prophecy-list';
 
 function ProphecyIndex({ groups }: { groups: ProphecyGroup[] }): ReactNode {
-  const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
+  const isPhone = Math.min(width, height) < minTabletWidth;
   const [groupIndex, setGroupIndex] = useState(0);
   const group = groups[groupIndex];
 
   return (
     <>
       <ScreenColumn style={styles.filters}>
-        <ScrollView
-          horizontal={!isTablet}
-          bounces={!isTablet}
-          showsHorizontalScrollIndicator={false}
-        >
+        <ScrollView horizontal={isPhone} bounces={isPhone} showsHorizontalScrollIndicator={false}>
           <ChipGroup
             values={[...groups.keys()]}
             selectedValue={groupIndex}
             getLabel={(index) => groups[index]?.title ?? ''}
-            style={[styles.chips, !isTablet && styles.singleRow]}
+            style={[styles.chips, isPhone && styles.singleRow]}
             onSelect={setGroupIndex}
           />
         </ScrollView>
