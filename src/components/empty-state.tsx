@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { radii, spacing } from '@/constants/layout';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 
 import { Artwork } from './artwork/artwork';
 import type { ArtworkPreset } from './artwork/artwork';
@@ -26,14 +27,22 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const size = useIsShortWindow() ? 72 : 148;
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      <Artwork preset={preset} style={styles.artwork}>
-        <Icon name={icon} size={40} color="accent" />
+      <Artwork
+        preset={preset}
+        style={[
+          styles.artwork,
+          { width: size, height: size, paddingTop: size / 4, marginBottom: size / 10 },
+        ]}
+      >
+        <Icon name={icon} size={size * 0.27} color="accent" />
       </Artwork>
       <Text role="heading" variant="heading" style={styles.text}>
         {title}
@@ -52,14 +61,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
   },
   artwork: {
-    width: 148,
-    height: 148,
     alignItems: 'center',
-    paddingTop: 38,
-    marginBottom: spacing.lg,
     borderRadius: radii.pill,
   },
   text: { maxWidth: 320, textAlign: 'center' },
