@@ -67,3 +67,9 @@ test('the English text of a range includes all of a merged verse that it touches
 
   expect(joinEnglishText(rangeRows)).toBe('8:6 8:7 8:8 8:9');
 });
+
+test('the English text of a range omits the title of a psalm', () => {
+  const row = { book: 19, chapter: 23, verse: 1, english: 'A Psalm by David. First verse.' };
+
+  expect(joinEnglishText([row])).toBe('First verse.');
+});

@@ -1,4 +1,5 @@
 import type { Verse } from '@/data/scripture/verse';
+import { removePsalmHeadings } from '@/lib/scripture/psalm-headings';
 import { isSameChapter } from '@/lib/scripture/reference';
 import type { ChapterReference, VerseRange, VerseReference } from '@/lib/scripture/reference';
 import type { EnglishVerse } from '@/services/english-archive';
@@ -70,7 +71,9 @@ export function selectRangeRows(rows: readonly AlignedVerse[], range: VerseRange
   return rows.filter((row) => row.verseEnd >= range.verseStart && row.verse <= range.verseEnd);
 }
 
-/** Returns the running English text of `rows`, which is empty if they have none. */
+/** Returns the English text of `rows` without psalm headings. It is empty if they have none. */
 export function joinEnglishText(rows: readonly AlignedVerse[]): string {
-  return rows.flatMap(({ english }) => english ?? []).join(' ');
+  return rows
+    .flatMap((row) => (row.english === null ? [] : removePsalmHeadings(row.english, row)))
+    .join(' ');
 }
