@@ -39,6 +39,7 @@ test('buffering, failure and offline', async ({ page, captureScreen }) => {
 test('speed and download', async ({ page, captureScreen }) => {
   await openApp(page, '/passage?book=43&chapter=3&verse=16');
   await page.getByRole('button', { name: '聆听本章' }).click();
+  await page.getByText('1.0×').waitFor();
   await captureScreen('audio-mini-player-passage');
   await page.getByRole('button', { name: '打开播放器' }).click();
   await captureScreen('audio-player-gospel');

@@ -52,7 +52,6 @@ test('chapter list states', async ({ page, captureScreen }) => {
 
   await setConditions(page, { network: 'online' });
   await pressButton(page, '下载整卷');
-  await page.getByLabel('已下载第 4 章').waitFor();
   await pressButton(page, '聆听本卷');
   await page.getByText(/1\.0×/).waitFor();
   await captureScreen('downloads-book-done');

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing } from '@/constants/layout';
-import { useTheme } from '@/contexts/theme-context';
+import { minTouchTarget, spacing } from '@/constants/layout';
 import { formatRate } from '@/data/audio/format-playback';
 import { usePlayer, usePlayerState } from '@/data/audio/player-hooks';
 import { getPlayedFraction } from '@/data/audio/player-rules';
@@ -16,6 +16,7 @@ import { IconButton } from './icon-button';
 import { ChapterArtwork } from './player/chapter-artwork';
 import { PlayButton } from './player/play-button';
 import { useModeLabel } from './player/use-mode-label';
+import { ProgressRing } from './progress-ring';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -57,14 +58,9 @@ function ChapterSummary({ chapter }: { chapter: ChapterReference }): ReactNode {
   );
 }
 
-function ProgressLine(): ReactNode {
-  const { colors } = useTheme();
+function PositionRing(): ReactNode {
   const percent = usePlayerState((state) => Math.round(getPlayedFraction(state) * 100));
-  return (
-    <View style={styles.progressTrack}>
-      <View style={[styles.progress, { width: `${percent}%`, backgroundColor: colors.primary }]} />
-    </View>
-  );
+  return <ProgressRing progress={percent / 100} size={minTouchTarget} />;
 }
 
 /** Takes its own space at the bottom of a screen, so that it covers no content. */
@@ -72,23 +68,30 @@ export function MiniPlayer(): ReactNode {
   const { t } = useTranslation('audio');
   const { close } = usePlayer();
   const isTablet = useIsTablet();
+  const insets = useSafeAreaInsets();
+  const safeWidth = useWindowDimensions().width - 2 * Math.max(insets.left, insets.right);
   const chapter = usePlayerState((state) => state.chapter);
   if (!chapter) return null;
 
   return (
     <Card style={[styles.bar, isTablet ? styles.dockedBar : styles.insetBar]}>
-      <ChapterSummary chapter={chapter} />
-      <PlayButton variant="compact" />
-      <IconButton icon="x" size={20} label={t('closePlayer')} onPress={close} />
-      <ProgressLine />
+      <View style={[styles.controls, { maxWidth: safeWidth }]}>
+        <ChapterSummary chapter={chapter} />
+        <View>
+          <PositionRing />
+          <PlayButton variant="compact" />
+        </View>
+        <IconButton icon="x" size={20} label={t('closePlayer')} onPress={close} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', padding: 0 },
+  bar: { alignItems: 'center', padding: 0 },
   insetBar: { marginHorizontal: 10, marginVertical: 6, paddingRight: spacing.xs },
   dockedBar: { paddingHorizontal: spacing.sm, borderWidth: 0, borderTopWidth: 1, borderRadius: 0 },
+  controls: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   summary: {
     flex: 1,
     flexDirection: 'row',
@@ -100,6 +103,4 @@ const styles = StyleSheet.create({
   artwork: { width: 42, height: 42, borderRadius: 10 },
   text: { flex: 1 },
   title: { fontSize: 15, lineHeight: 21 },
-  progressTrack: { position: 'absolute', left: radii.card, right: radii.card, bottom: 0 },
-  progress: { height: 2, borderRadius: radii.pill },
 });

@@ -110,6 +110,22 @@ test('releasing the slider seeks', async () => {
   expect(screen.getByText('-6:00')).toBeVisible();
 });
 
+test.each([
+  ['is pending', 0, '下载期间请勿离开应用。'],
+  ['has failed', 60_000, '下载失败'],
+])(
+  'the sheet says when the download of its chapter %s',
+  async (_state, elapsedMs, expectedText) => {
+    const { audioApi } = await openPlayerSheet();
+    audioApi.failureCount = Infinity;
+
+    await pressControl('下载约翰福音 3');
+    await advanceTime(elapsedMs);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  }
+);
+
 test('the sleep timer counts down', async () => {
   await openPlayerSheet();
   await pressControl(/^定时停止/);

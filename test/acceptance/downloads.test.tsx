@@ -90,7 +90,7 @@ test('a downloaded chapter plays from its file offline', async () => {
   services.network.setOnline(false);
   await renderApp(services, ruthPath);
 
-  await pressControl(/^第 1 章/);
+  await pressControl('聆听第 1 章');
 
   expect(services.audioPlayer.track.source.uri).toBe('file:///documents/audio/8_1.mp3');
 });
@@ -102,8 +102,21 @@ test('Undo restores a deleted chapter without a download', async () => {
 
   await pressControl('撤销');
 
-  expect(screen.getByLabelText('已下载第 1 章')).toBeVisible();
+  expect(screen.getByText('已下载 · 0.1 MB')).toBeVisible();
   expect([...services.fileStorage.files.keys()]).toEqual(['audio/8_1.mp3']);
+});
+
+test('a failed Undo is shown', async () => {
+  await saveDownloadedChapter(services, { book: 8, chapter: 1 });
+  await renderApp(services, ruthPath);
+  await pressControl('删除音频：第 1 章');
+  services.fileStorage.move = () => {
+    throw new Error('injected move failure');
+  };
+
+  await pressControl('撤销');
+
+  expect(screen.getByText(/^没能保存/)).toBeOnTheScreen();
 });
 
 test('deleting a book after confirmation reduces the space used', async () => {

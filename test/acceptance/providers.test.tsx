@@ -46,7 +46,7 @@ test('acceptance check 9: after a force-quit, unfinished chapters show as failed
 
   await relaunchApp(services, '/downloads/8');
 
-  expect(screen.getByLabelText('已下载第 1 章')).toBeVisible();
+  expect(screen.getByRole('button', { name: '聆听第 1 章' })).toBeVisible();
   expect(screen.getAllByText(/^下载失败 · 约/)).toHaveLength(3);
   expect(screen.getAllByRole('button', { name: /^重试下载第 [234] 章/ })).toHaveLength(3);
   expect(screen.getByRole('button', { name: '全部重试' })).toBeVisible();

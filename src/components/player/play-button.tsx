@@ -19,8 +19,8 @@ const statusActions = {
 const actionIcons = { play: 'play', pause: 'pause', retry: 'refresh-cw' } as const;
 
 const variants = {
-  compact: { size: minTouchTarget, iconSize: 22, foreground: 'text', background: 'surface' },
-  prominent: { size: 72, iconSize: 30, foreground: 'onPrimary', background: 'primary' },
+  compact: { size: minTouchTarget, iconSize: 18, foreground: 'primary' },
+  prominent: { size: 72, iconSize: 30, foreground: 'onPrimary' },
 } as const;
 
 export function PlayButton({ variant }: { variant: keyof typeof variants }): ReactNode {
@@ -29,7 +29,7 @@ export function PlayButton({ variant }: { variant: keyof typeof variants }): Rea
   const { play, pause } = usePlayer();
   const status = usePlayerState((state) => state.status);
   const action = statusActions[status];
-  const { size, iconSize, foreground, background } = variants[variant];
+  const { size, iconSize, foreground } = variants[variant];
 
   return (
     <Touchable
@@ -37,7 +37,8 @@ export function PlayButton({ variant }: { variant: keyof typeof variants }): Rea
       aria-busy={status === 'buffering'}
       style={[
         styles.button,
-        { width: size, height: size, backgroundColor: colors[background] },
+        { width: size, height: size },
+        variant === 'prominent' && { backgroundColor: colors.primary },
         action === 'play' && styles.opticalCenter,
       ]}
       onPress={action === 'pause' ? pause : play}

@@ -4,7 +4,7 @@ import { findDownloads, removeDownloads, saveDownloads } from './download-store'
 import type { DownloadContext } from './download-store';
 
 // Longer than the toast that offers Undo.
-const undoPeriodMs = 10_000;
+const undoPeriodMs = 20_000;
 
 /** Deletes the files of `targets` and cancels those that are pending. */
 export function deleteAudio(

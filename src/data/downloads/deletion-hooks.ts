@@ -28,12 +28,13 @@ export function useDeleteChapterAudio(): UseMutationResult<void, Error, AudioTar
   const { t } = useTranslation(['downloads', 'common']);
   const { formatChapter } = useReferenceFormatter();
   const context = useDownloadContext();
+  const { mutate: runUndo } = useMutation({ mutationFn: async (undo: () => void) => undo() });
   return useMutation({
     async mutationFn(target) {
       const restoreChapter = deleteChapterAudio(context, target);
       showToast({
         message: t('deletion.done', { name: formatChapter(target) }),
-        action: { label: t('common:actions.undo'), onPress: restoreChapter },
+        action: { label: t('common:actions.undo'), onPress: () => runUndo(restoreChapter) },
       });
     },
     meta: { errorMessage: t('deletion.failed') },

@@ -46,9 +46,7 @@ export function useRequestedBooks(): Set<number> {
   );
 }
 
-function useEnqueueDownloads(
-  onQueued?: () => void
-): UseMutationResult<EnqueueResult, Error, readonly DownloadTarget[]> {
+function useEnqueueDownloads(): UseMutationResult<EnqueueResult, Error, readonly DownloadTarget[]> {
   const { t } = useTranslation('downloads');
   const context = useDownloadContext();
   return useMutation({
@@ -57,7 +55,7 @@ function useEnqueueDownloads(
       return enqueueDownloads(context, targets);
     },
     onSuccess(result) {
-      if (result.kind === 'queued') return onQueued?.();
+      if (result.kind === 'queued') return;
       const message =
         result.kind === 'offline'
           ? t('offline')
@@ -65,18 +63,15 @@ function useEnqueueDownloads(
               required: formatByteCount(result.requiredBytes),
               free: formatByteCount(result.freeBytes),
             });
-      return showToast({ tone: 'error', message });
+      showToast({ tone: 'error', message });
     },
   });
 }
 
-/** A refusal for lack of network or space shows a toast. Otherwise `onQueued` is called. */
-export function useDownloadActions(
-  targets: readonly DownloadTarget[],
-  onQueued?: () => void
-): DownloadActions {
+/** A refusal for lack of network or space shows a toast. */
+export function useDownloadActions(targets: readonly DownloadTarget[]): DownloadActions {
   const { recordsDatabase } = useDownloadContext();
-  const { mutate: enqueueTargets } = useEnqueueDownloads(onQueued);
+  const { mutate: enqueueTargets } = useEnqueueDownloads();
   return {
     startDownloads: () => enqueueTargets(targets),
     retryDownloads: () =>

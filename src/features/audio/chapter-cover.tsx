@@ -16,9 +16,12 @@ const maxHeight = 280;
 /** The window height that the controls and safe areas need. */
 const reservedHeight = 500;
 
+/** Renders nothing in a window that only has room for the controls, as on a phone in landscape. */
 export function ChapterCover({ chapter }: { chapter: ChapterReference }): ReactNode {
   const { script } = useLocale();
   const availableHeight = useWindowDimensions().height - reservedHeight;
+  if (availableHeight < 0) return null;
+
   const height = Math.min(Math.max(availableHeight, minHeight), maxHeight);
   const fonts = serifFonts[scriptLanguages[script]];
 

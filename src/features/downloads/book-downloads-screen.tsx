@@ -9,7 +9,6 @@ import { usePlayer } from '@/data/audio/player-hooks';
 import { useDeleteChapterAudio } from '@/data/downloads/deletion-hooks';
 import { createBookTargets, getDownloadKey } from '@/data/downloads/download';
 import type { AudioTarget } from '@/data/downloads/download';
-import { useDownloadSummary } from '@/data/downloads/download-hooks';
 import { books, psalmsBook } from '@/lib/scripture/books';
 
 import { BookHeader } from './book-header';
@@ -22,18 +21,13 @@ function ChapterRow({ target }: { target: AudioTarget }): ReactNode {
   const { t } = useTranslation('downloads');
   const { mutate: deleteChapter } = useDeleteChapterAudio();
   const { playChapter } = usePlayer();
-  const { state } = useDownloadSummary([target]);
 
   return (
     <DownloadRow
       title={t(target.book === psalmsBook ? 'psalm' : 'chapter', { number: target.chapter })}
       targets={[target]}
       onDelete={() => deleteChapter(target)}
-      action={
-        state === 'done'
-          ? { icon: 'play-circle', hint: t('labels.play'), onPress: () => playChapter(target) }
-          : undefined
-      }
+      onPlay={() => playChapter(target)}
     />
   );
 }

@@ -16,7 +16,7 @@ interface DownloadHeroProps {
 }
 
 export function DownloadHero({ title, titleLanguage, detail }: DownloadHeroProps): ReactNode {
-  const { t } = useTranslation('downloads');
+  const { t } = useTranslation('audio');
   return (
     <Artwork preset="sea" style={styles.hero}>
       <Text variant="label" color="accent">

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
-import { DownloadButton } from '@/components/downloads/download-button';
+import { DownloadButton } from '@/components/download-button';
 import { Icon } from '@/components/icon';
-import type { IconName } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -19,8 +18,10 @@ interface DownloadRowProps {
   title: string;
   targets: readonly AudioTarget[];
   onDelete: () => void;
-  /** What a press on the text does. `hint` describes it to a screen reader. */
-  action?: { icon: IconName; hint: string; onPress: () => void };
+  /** Makes the text a button. */
+  onOpen?: () => void;
+  /** Replaces the check mark of a finished download with a play button. */
+  onPlay?: () => void;
 }
 
 /** Dismisses failed chapters, or else deletes finished ones. */
@@ -49,27 +50,49 @@ function RemoveButton({ title, targets, onDelete }: DownloadRowProps): ReactNode
 }
 
 /** A chapter or a book, with its status and the actions that apply to it. */
-export function DownloadRow({ title, targets, onDelete, action }: DownloadRowProps): ReactNode {
+export function DownloadRow({
+  title,
+  targets,
+  onDelete,
+  onOpen,
+  onPlay,
+}: DownloadRowProps): ReactNode {
+  const { t } = useTranslation('downloads');
   const { formatSummary } = useDownloadText();
   const summary = useDownloadSummary(targets);
-  const Content = action ? Touchable : View;
+  const Content = onOpen ? Touchable : View;
   const hasFailed = summary.state === 'failed';
 
   return (
     <Card style={styles.row}>
-      <Content accessibilityHint={action?.hint} onPress={action?.onPress} style={styles.content}>
+      <Content
+        accessibilityHint={onOpen && t('labels.open')}
+        onPress={onOpen}
+        style={styles.content}
+      >
         <View style={styles.heading}>
           <Text variant="strong" style={styles.title}>
             {title}
           </Text>
-          {action && <Icon name={action.icon} size={16} color="textSecondary" />}
+          {onOpen && <Icon name="chevron-right" size={16} color="textSecondary" />}
         </View>
         <Text variant="secondary" color={hasFailed ? 'error' : 'textSecondary'}>
           {formatSummary(summary, targets)}
         </Text>
       </Content>
       <RemoveButton title={title} targets={targets} onDelete={onDelete} />
-      <DownloadButton targets={targets} name={title} />
+      {onPlay && summary.state === 'done' ? (
+        <IconButton
+          icon="headphones"
+          size={20}
+          color="success"
+          background="successContainer"
+          label={t('labels.play', { name: title })}
+          onPress={onPlay}
+        />
+      ) : (
+        <DownloadButton targets={targets} name={title} />
+      )}
     </Card>
   );
 }

@@ -47,7 +47,6 @@ function StorageSummary(): ReactNode {
 }
 
 function BookRow({ book }: { book: number }): ReactNode {
-  const { t } = useTranslation('downloads');
   const { formatBook } = useReferenceFormatter();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -56,11 +55,7 @@ function BookRow({ book }: { book: number }): ReactNode {
         title={formatBook(book)}
         targets={createBookTargets(book)}
         onDelete={() => setIsConfirming(true)}
-        action={{
-          icon: 'chevron-right',
-          hint: t('labels.open'),
-          onPress: () => router.push({ pathname: '/downloads/[book]', params: { book } }),
-        }}
+        onOpen={() => router.navigate({ pathname: '/downloads/[book]', params: { book } })}
       />
       <DeleteAudioDialog isOpen={isConfirming} book={book} onClose={() => setIsConfirming(false)} />
     </>

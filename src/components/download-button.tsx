@@ -2,26 +2,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconBadge } from '@/components/icon-badge';
-import { IconButton } from '@/components/icon-button';
 import { minTouchTarget } from '@/constants/layout';
 import type { DownloadTarget } from '@/data/downloads/download';
 import { useDownloadActions, useDownloadSummary } from '@/data/downloads/download-hooks';
 
+import { IconBadge } from './icon-badge';
+import { IconButton } from './icon-button';
 import { ProgressRing } from './progress-ring';
 
 interface DownloadButtonProps {
   targets: readonly DownloadTarget[];
   /** What `targets` are called in the accessibility label. */
   name: string;
-  onQueued?: () => void;
 }
 
 /** Starts, cancels or retries `targets`, according to their state. */
-export function DownloadButton({ targets, name, onQueued }: DownloadButtonProps): ReactNode {
+export function DownloadButton({ targets, name }: DownloadButtonProps): ReactNode {
   const { t } = useTranslation('downloads');
   const { state, progress } = useDownloadSummary(targets);
-  const actions = useDownloadActions(targets, onQueued);
+  const actions = useDownloadActions(targets);
 
   switch (state) {
     case 'none':
