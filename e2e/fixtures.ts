@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import type { Conditions } from '../dev/conditions';
 
 /** Returns a list that collects console errors, exceptions and requests to another host. */
-export function collectProblems(page: Page, baseUrl: string) {
+function collectProblems(page: Page, baseUrl: string) {
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(`exception: ${error.stack}`));
   page.on('console', (message) => {
@@ -46,6 +46,13 @@ export function setConditions(page: Page, conditions: Partial<Conditions>) {
   return page.evaluate((changes) => globalThis.setConditions(changes), conditions);
 }
 
+async function runWithPage(page: Page, baseUrl: string, runTest: (page: Page) => Promise<void>) {
+  const problems = collectProblems(page, baseUrl);
+  await setLocalTime(page, '2027-01-08T07:05');
+  await runTest(page);
+  expect(problems).toEqual([]);
+}
+
 /** Each test has an empty device at 07:05 on 8 January 2027, and fails on any problem. */
 export const test = baseTest.extend({
   // Copying the scripture database takes seconds in an incognito context, so each test has a
@@ -56,10 +63,12 @@ export const test = baseTest.extend({
     await context.close();
   },
 
-  page: async ({ page, baseURL }, runTest) => {
-    const problems = collectProblems(page, baseURL);
-    await setLocalTime(page, '2027-01-08T07:05');
-    await runTest(page);
-    expect(problems).toEqual([]);
+  page: ({ page, baseURL }, runTest) => runWithPage(page, baseURL, runTest),
+
+  /** A second device: a page whose profile shares no storage with that of `page`. */
+  secondPage: async ({ playwright, baseURL }, runTest) => {
+    const context = await playwright.chromium.launchPersistentContext('');
+    await runWithPage(await context.newPage(), baseURL, runTest);
+    await context.close();
   },
 });
