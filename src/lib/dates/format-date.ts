@@ -5,6 +5,7 @@ import type { CalendarDate } from './calendar-date';
 
 const dateFormats = {
   full: { year: 'numeric', month: 'long', day: 'numeric' },
+  yearMonthDay: { year: 'numeric', month: 'short', day: 'numeric' },
   monthDay: { month: 'short', day: 'numeric' },
   yearMonth: { year: 'numeric', month: 'long' },
   weekday: { weekday: 'long' },
