@@ -23,3 +23,12 @@ test('the preview of an entry scrolls to the journal', async ({ page }) => {
 
   await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
 });
+
+test('a tap on the selected Today tab scrolls to the top', async ({ page }) => {
+  await openApp(page, '/', { sampleRecords: 'typical' });
+  await page.getByRole('textbox').scrollIntoViewIfNeeded();
+
+  await page.getByRole('tab', { name: '今日' }).click();
+
+  await expect(page.getByRole('button', { name: '开始安静默想' })).toBeInViewport();
+});

@@ -52,6 +52,12 @@ test('guided meditation @main', async ({ page, t, captureScreen }) => {
   }
 });
 
+test('the passage beside a question', async ({ page, captureScreen }) => {
+  await openApp(page, '/meditation/2027-01-08');
+  for (const name of ['继续', '继续', '诗篇 23:1–6']) await clickButton(page, name);
+  await captureScreen('today-meditation-passage');
+});
+
 test('the longest key verse and title @main', async ({ page, t, captureScreen }) => {
   for (const [name, date] of [
     ['long-verse', '2027-03-22'],
@@ -64,11 +70,14 @@ test('the longest key verse and title @main', async ({ page, t, captureScreen })
   }
 });
 
-test('an earlier entry and a failed save', async ({ page, captureScreen }) => {
+test('an earlier entry, its erasure and a failed save', async ({ page, captureScreen }) => {
   await openApp(page, '/', { sampleRecords: 'typical' });
   await page.getByRole('button', { name: '2027年1月7日' }).click();
   await captureScreen('today-other-day');
   await page.getByRole('button', { name: '这一天写下的领受' }).click();
+  await page.getByRole('textbox').clear();
+  await captureScreen('today-journal-emptied');
+  await clickButton(page, '恢复文字');
   await setConditions(page, { storage: 'failingWrites' });
   await page.getByRole('textbox').fill('存储空间满了，这句话还在。');
   await page.getByRole('button', { name: '重试' }).waitFor();

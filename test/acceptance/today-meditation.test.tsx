@@ -93,6 +93,14 @@ test('Android Back returns to the previous step', async () => {
   expect(screen.getByRole('heading', { name: '读经' })).toBeVisible();
 });
 
+test('the passage can be read beside a question', async () => {
+  await renderMeditateStep();
+
+  await pressControl('诗篇 23:1–6');
+
+  expect(screen.getByText('耶和华是我的牧者，我必不致缺乏。')).toBeVisible();
+});
+
 test('the silence timer continues across questions', async () => {
   await renderMeditateStep();
   await pressControl('5 分钟', 'radio');

@@ -14,6 +14,7 @@ import { artworkGradients } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { useSettings, useUpdateSettings } from '@/data/settings/settings-hooks';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { languages } from '@/i18n/languages';
 
 import { OnboardingHero } from './onboarding-hero';
@@ -31,53 +32,64 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation('onboarding');
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < minRegularHeight;
+  const isShortWindow = useIsShortWindow();
   const locale = useLocale();
   const { hasCompletedOnboarding } = useSettings();
   const { mutate: updateSettings } = useUpdateSettings();
 
   if (hasCompletedOnboarding) return <Redirect href="/" />;
 
+  const hero = <OnboardingHero isCompact={isCompact} />;
+
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+    <View style={styles.fill}>
       <LightStatusBar />
       <View style={[styles.statusBar, { height: insets.top }]} />
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <OnboardingHero isCompact={isCompact} />
-        <ScreenColumn style={[styles.column, styles.features, isCompact && styles.compactFeatures]}>
-          {features.map(({ id, icon, tone }) => (
-            <View key={id} accessible style={styles.feature}>
-              <IconBadge icon={icon} tone={tone} />
-              <View style={styles.featureText}>
-                <Text variant="strong">{t(`features.${id}.title`)}</Text>
-                <Text variant="secondary" color="textSecondary">
-                  {t(`features.${id}.description`)}
-                </Text>
-              </View>
-            </View>
-          ))}
-        </ScreenColumn>
-      </ScrollView>
-      <ScreenFooter style={styles.column}>
-        <ChipGroup
-          values={languages}
-          selectedValue={locale.language}
-          getLabel={(language) => t('languageName', { lng: language })}
-          onSelect={(language) => updateSettings({ language })}
-          style={styles.languages}
-        />
-        <Button
-          label={t('start')}
-          onPress={() => updateSettings({ hasCompletedOnboarding: true })}
-        />
-      </ScreenFooter>
+      <View style={styles.panes}>
+        {isShortWindow && <View style={styles.fill}>{hero}</View>}
+        <View style={[styles.fill, { paddingRight: insets.right, paddingBottom: insets.bottom }]}>
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            {!isShortWindow && hero}
+            <ScreenColumn
+              style={[styles.column, styles.features, isCompact && styles.compactFeatures]}
+            >
+              {features.map(({ id, icon, tone }) => (
+                <View key={id} accessible style={styles.feature}>
+                  <IconBadge icon={icon} tone={tone} />
+                  <View style={styles.featureText}>
+                    <Text variant="strong">{t(`features.${id}.title`)}</Text>
+                    <Text variant="secondary" color="textSecondary">
+                      {t(`features.${id}.description`)}
+                    </Text>
+                  </View>
+                </View>
+              ))}
+            </ScreenColumn>
+          </ScrollView>
+          <ScreenFooter style={styles.column}>
+            <ChipGroup
+              values={languages}
+              selectedValue={locale.language}
+              getLabel={(language) => t('languageName', { lng: language })}
+              onSelect={(language) => updateSettings({ language })}
+              style={styles.languages}
+            />
+            <Button
+              label={t('start')}
+              onPress={() => updateSettings({ hasCompletedOnboarding: true })}
+            />
+          </ScreenFooter>
+        </View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
   statusBar: { backgroundColor: artworkGradients.dawn[0] },
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, justifyContent: 'center' },
   column: { maxWidth: 440 },
   features: { gap: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
   compactFeatures: { gap: spacing.md, paddingTop: spacing.screen, paddingBottom: 0 },

@@ -16,7 +16,7 @@ import type { DatedDevotional } from './devotional-loader';
 
 interface DevotionalLayoutProps {
   devotional: DatedDevotional;
-  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollViewRef: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 

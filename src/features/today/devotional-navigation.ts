@@ -9,5 +9,5 @@ export function useDateParameter(): CalendarDate | undefined {
 }
 
 export function openDevotional(date: CalendarDate): void {
-  router.push({ pathname: '/devotional/[date]', params: { date } });
+  router.navigate({ pathname: '/devotional/[date]', params: { date } });
 }

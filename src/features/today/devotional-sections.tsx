@@ -37,7 +37,7 @@ function PassageSection({ devotional }: { devotional: DatedDevotional }): ReactN
         <Notice
           icon="download"
           message={t('passage.englishNotice')}
-          action={{ label: t('passage.openSettings'), onPress: () => router.push('/settings') }}
+          action={{ label: t('passage.openSettings'), onPress: () => router.navigate('/settings') }}
         />
       )}
       <DevotionalPassage devotional={devotional} />

@@ -12,9 +12,11 @@ import { BreathingGuide } from './breathing-guide';
 import type { DatedDevotional } from './devotional-loader';
 import { DevotionalPassage } from './devotional-passage';
 import { JournalEditor } from './journal-editor';
+import { MeditateStep } from './meditate-step';
 import type { MeditationPage } from './meditation-pages';
 import { MeditationPrompt } from './meditation-prompt';
-import { SilenceTimer } from './silence-timer';
+import { StepHeading } from './step-heading';
+import { StepPanes } from './step-panes';
 
 interface MeditationContentProps {
   devotional: DatedDevotional;
@@ -47,55 +49,49 @@ function ReadStep({ devotional }: { devotional: DatedDevotional }): ReactNode {
   );
 }
 
-function StepBody({ devotional, page }: MeditationContentProps): ReactNode {
+export function MeditationContent({ devotional, page }: MeditationContentProps): ReactNode {
   const { t } = useTranslation('today');
+  const heading = <StepHeading title={t(`meditation.steps.${page.step}`)} />;
 
   switch (page.step) {
     case 'still':
       return (
-        <>
+        <StepPanes accessory={<BreathingGuide />}>
+          {heading}
           <MeditationPrompt text={t('meditation.stillPrompt')} />
-          <BreathingGuide />
-        </>
+        </StepPanes>
       );
     case 'read':
-      return <ReadStep devotional={devotional} />;
-    case 'meditate':
       return (
         <>
-          <MeditationPrompt text={devotional.questions[page.questionIndex]} />
-          <SilenceTimer />
+          {heading}
+          <ReadStep devotional={devotional} />
         </>
       );
+    case 'meditate':
+      return <MeditateStep devotional={devotional} questionIndex={page.questionIndex} />;
     case 'pray':
-      return <MeditationPrompt text={devotional.prayer} />;
     case 'practice':
-      return <MeditationPrompt text={devotional.practice} />;
+      return (
+        <>
+          {heading}
+          <MeditationPrompt text={page.step === 'pray' ? devotional.prayer : devotional.practice} />
+        </>
+      );
     case 'write':
       return (
-        <View style={styles.journal}>
-          <MeditationPrompt text={t('meditation.writePrompt')} />
-          <JournalEditor date={devotional.date} />
-        </View>
+        <>
+          {heading}
+          <View style={styles.journal}>
+            <MeditationPrompt text={t('meditation.writePrompt')} />
+            <JournalEditor date={devotional.date} />
+          </View>
+        </>
       );
   }
 }
 
-export function MeditationContent({ devotional, page }: MeditationContentProps): ReactNode {
-  const { t } = useTranslation('today');
-  return (
-    <>
-      <Text role="heading" aria-live="polite" variant="label" color="accent" style={styles.label}>
-        {t(`meditation.steps.${page.step}`)}
-        {page.step === 'meditate' && ` ${page.questionIndex + 1}/${devotional.questions.length}`}
-      </Text>
-      <StepBody devotional={devotional} page={page} />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  label: { letterSpacing: 3, textAlign: 'center', textTransform: 'uppercase' },
   centered: { textAlign: 'center' },
   journal: { gap: spacing.md },
 });

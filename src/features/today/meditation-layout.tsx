@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Artwork } from '@/components/artwork/artwork';
@@ -15,6 +16,7 @@ import type { MeditationStep } from './meditation-pages';
 
 interface MeditationLayoutProps {
   step: MeditationStep;
+  pageIndex: number;
   children: ReactNode;
 }
 
@@ -25,9 +27,15 @@ const [zenithColor, skyColor] = artworkGradients.night;
 const keyboardOffset = 120;
 
 /** Centres a step in the night sky. Content that would overlap the moon hides the scene. */
-export function MeditationLayout({ step, children }: MeditationLayoutProps): ReactNode {
+export function MeditationLayout({ step, pageIndex, children }: MeditationLayoutProps): ReactNode {
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [contentHeight, setContentHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // The questions share one scroll view, so that the timer keeps running.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [pageIndex]);
 
   const sceneHeight = Math.min(viewport.width, viewport.height) * sceneFraction;
   const isOverlapping = contentHeight > viewport.height - sceneHeight;
@@ -41,6 +49,7 @@ export function MeditationLayout({ step, children }: MeditationLayoutProps): Rea
       <MeditationHeader step={step} />
       <KeyboardAwareScrollView
         key={step}
+        ref={scrollViewRef}
         bottomOffset={keyboardOffset}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

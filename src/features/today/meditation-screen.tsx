@@ -55,7 +55,7 @@ function GuidedMeditation({ devotional }: { devotional: DatedDevotional }): Reac
   return (
     <>
       {page && (
-        <MeditationLayout step={page.step}>
+        <MeditationLayout step={page.step} pageIndex={pageIndex}>
           <MeditationContent devotional={devotional} page={page} />
         </MeditationLayout>
       )}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Artwork } from '@/components/artwork/artwork';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
@@ -11,13 +10,14 @@ import { radii, spacing } from '@/constants/layout';
 import type { DevotionalSummary } from '@/data/devotionals/devotional';
 import { getDevotionalDay } from '@/data/devotionals/devotional-day';
 import { useDevotional, useDevotionalSummaries } from '@/data/devotionals/devotional-hooks';
+import { GroupArtwork } from '@/features/topics/group-banner';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
+import { parseCalendarDate } from '@/lib/dates/calendar-date';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { getFirstDate } from '@/lib/dates/calendar-month';
 import type { CalendarMonth } from '@/lib/dates/calendar-month';
 
-import { getDayPreset } from './day-preset';
 import { openDevotional } from './devotional-navigation';
 
 interface MonthDevotionalsProps {
@@ -30,7 +30,8 @@ export function MonthDevotionals({ month, dates }: MonthDevotionalsProps): React
   const { t } = useTranslation('today');
   const formatDate = useDateFormatter();
   const { formatRange } = useReferenceFormatter();
-  const firstDevotional = useDevotional(getFirstDate(month)).data;
+  const firstDate = getFirstDate(month);
+  const firstDevotional = useDevotional(firstDate).data;
   const summariesQuery = useDevotionalSummaries();
 
   const renderRow = (date: CalendarDate, summary: DevotionalSummary | undefined): ReactNode =>
@@ -46,14 +47,14 @@ export function MonthDevotionals({ month, dates }: MonthDevotionalsProps): React
 
   return (
     <>
-      <Artwork preset={getDayPreset(getDevotionalDay(getFirstDate(month)))} style={styles.theme}>
+      <GroupArtwork groupIndex={parseCalendarDate(firstDate).getMonth()} style={styles.theme}>
         <Text variant="secondary" color="textSecondary">
           {t('calendar.theme')}
         </Text>
         <Text role="heading" variant="heading" color="accent">
           {firstDevotional?.theme}
         </Text>
-      </Artwork>
+      </GroupArtwork>
       <QueryContent query={summariesQuery}>
         {(summaries) => (
           <ListCard>

@@ -2,11 +2,11 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChipGroup } from '@/components/chip-group';
-import { ProgressRing } from '@/components/downloads/progress-ring';
 import { Icon } from '@/components/icon';
+import { ProgressRing } from '@/components/progress-ring';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { serifFonts } from '@/constants/fonts';
@@ -19,7 +19,9 @@ import { useCountdown } from './use-countdown';
 
 const minuteOptions = [1, 2, 5];
 const defaultDurationMs = 2 * millisecondsInMinute;
-const ringSize = 156;
+
+/** Below this window height, the regular ring pushes the duration chips off screen. */
+const minRegularHeight = 600;
 
 const statusIcons = {
   ready: 'play',
@@ -34,6 +36,7 @@ export function SilenceTimer(): ReactNode {
     defaultDurationMs,
     playCompletionHaptic
   );
+  const ringSize = useWindowDimensions().height < minRegularHeight ? 132 : 156;
   const time = formatDuration(Math.ceil(remainingMs / 1000));
 
   useKeepAwake(useIsFocused() && status !== 'finished');
@@ -43,7 +46,7 @@ export function SilenceTimer(): ReactNode {
       <Touchable
         aria-label={t(`timer.actions.${status}`, { time })}
         onPress={toggleCountdown}
-        style={styles.dial}
+        style={[styles.dial, { width: ringSize, height: ringSize }]}
       >
         <ProgressRing size={ringSize} progress={remainingMs / durationMs} />
         <Text maxFontSizeMultiplier={1.4} style={styles.time}>
@@ -70,8 +73,8 @@ export function SilenceTimer(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  timer: { alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
-  dial: { width: ringSize, height: ringSize, alignItems: 'center', justifyContent: 'center' },
+  timer: { alignItems: 'center', gap: spacing.sm },
+  dial: { alignItems: 'center', justifyContent: 'center' },
   time: {
     marginTop: spacing.md,
     fontFamily: serifFonts.en.regular,

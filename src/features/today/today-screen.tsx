@@ -1,5 +1,7 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
 import type { ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useSettings } from '@/data/settings/settings-hooks';
 import { DuePlans } from '@/features/plans/due-plans';
@@ -17,13 +19,15 @@ import { WeekStrip } from './week-strip';
 export function TodayScreen(): ReactNode {
   const { hasCompletedOnboarding } = useSettings();
   const { date, pinDate, unpinDate } = useDisplayedDate();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollViewRef);
 
   if (!hasCompletedOnboarding) return <Redirect href="/onboarding" />;
 
   return (
     <DevotionalLoader date={date}>
       {(devotional) => (
-        <DevotionalLayout devotional={devotional}>
+        <DevotionalLayout devotional={devotional} scrollViewRef={scrollViewRef}>
           <WeekStrip selectedDate={date} onSelectDate={openDevotional} />
           <DuePlans />
           <SuggestionCard />
