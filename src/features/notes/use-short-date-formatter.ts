@@ -15,6 +15,6 @@ export function useShortDateFormatter(): (date: CalendarDate) => string {
     if (date === today) return t('common:calendar.today');
     if (date === addCalendarDays(today, -1)) return t('yesterday');
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatDate(date, isCurrentYear ? 'monthDay' : 'full');
+    return formatDate(date, isCurrentYear ? 'monthDay' : 'yearMonthDay');
   };
 }

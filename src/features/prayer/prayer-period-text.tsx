@@ -20,12 +20,12 @@ export function PrayerPeriodText({ prayer, today }: PrayerPeriodTextProps): Reac
   if (answeredDate !== null) {
     return (
       <Text variant="secondary" color="success">
-        {t('period.answered', { date: formatDate(answeredDate, 'full'), count: dayCount })}
+        {t('period.answered', { date: formatDate(answeredDate, 'yearMonthDay'), count: dayCount })}
       </Text>
     );
   }
 
-  const date = formatDate(startDate, 'full');
+  const date = formatDate(startDate, 'yearMonthDay');
   return (
     <Text variant="secondary" color="accent">
       {prayer.status === 'praying'
