@@ -11,6 +11,9 @@ import type { BookIndexProps } from './book-index-props';
 import { BookTile } from './book-tile';
 
 const minColumnWidth = 78;
+const minColumnCount = 2;
+/** With more columns the longest book name wraps on a tablet. */
+const maxColumnCount = 7;
 
 /** Returns rows of book numbers. The last row is padded with null. */
 function arrangeInRows(
@@ -37,10 +40,8 @@ export function BookGrid({
   const { t } = useTranslation('picker');
   const { width, fontScale } = useWindowDimensions();
   const contentWidth = Math.min(width, maxContentWidth) - 2 * spacing.screen;
-  const columnCount = Math.max(
-    2,
-    Math.floor(contentWidth / (minColumnWidth * Math.max(1, fontScale)))
-  );
+  const fittingColumnCount = Math.floor(contentWidth / (minColumnWidth * Math.max(1, fontScale)));
+  const columnCount = Math.min(maxColumnCount, Math.max(minColumnCount, fittingColumnCount));
 
   // The section title is part of the first row, so that scrolling to the row shows the title too.
   const renderRow = (row: (number | null)[], title: string | null): ReactNode => {

@@ -12,6 +12,9 @@ interface ScrollIntoView {
   scrollIntoView: (event: LayoutChangeEvent) => void;
 }
 
+/** A point within this top fraction of the viewport counts as visible. */
+const visibleFraction = 0.75;
+
 /**
  * Scrolls as little as possible to show a child, or its start if it is taller than the viewport.
  * Unless `initialFraction` is null, the first scroll instead aligns the child with the top, and
@@ -33,7 +36,8 @@ export function useScrollIntoView(initialFraction: number | null): ScrollIntoVie
       return Math.min(y, Math.max(minOffset, offsetRef.current));
     }
     const pointOffset = height * fractionRef.current;
-    return pointOffset < 0.75 * viewportHeight ? y : y + pointOffset - viewportHeight / 2;
+    const isPointVisible = pointOffset < visibleFraction * viewportHeight;
+    return isPointVisible ? y : y + pointOffset - viewportHeight / 2;
   };
 
   return {
