@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingLeft: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   fill: { flex: 1 },
 });
