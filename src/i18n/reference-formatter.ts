@@ -1,4 +1,5 @@
 import type { BookNameStyle } from '@/lib/scripture/books';
+import type { NameLength } from '@/lib/scripture/format-reference';
 import {
   formatBook,
   formatChapter,
@@ -9,8 +10,6 @@ import type { ChapterReference, VerseRange, VerseReference } from '@/lib/scriptu
 import type { Script } from '@/lib/scripture/script';
 
 import type { Language } from './languages';
-
-type NameLength = 'long' | 'short';
 
 export interface ReferenceFormatter {
   formatBook: (book: number, length?: NameLength) => string;

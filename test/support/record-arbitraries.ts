@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { highlightColors } from '@/data/annotations/annotation';
-import { hasOverlap, isSameRange } from '@/data/annotations/range-rules';
 import { createBookSegment } from '@/data/plans/plan-passages';
 import { applyReadFlags } from '@/data/plans/plan-progress';
 import { buildPlanDays } from '@/data/plans/plan-schedule';
 import { prayerStatuses } from '@/data/prayers/prayer-item';
+import { hasOverlap, isSameRange } from '@/lib/scripture/range-rules';
 
 import { sampleRecords } from './backup-fixtures';
 

@@ -1,7 +1,8 @@
+import { hasOverlap, isSameRange } from '@/lib/scripture/range-rules';
+import { containsVerse } from '@/lib/scripture/reference';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 import type { Favorite, Highlight, HighlightColor, Note } from './annotation';
-import { hasOverlap, isSameRange } from './range-rules';
 
 export interface ChapterAnnotations {
   highlights: Highlight[];
@@ -15,8 +16,8 @@ export function getRangeColor(
   range: VerseRange
 ): HighlightColor | 'mixed' | null {
   const getVerseColor = (verse: number): HighlightColor | null => {
-    const verseRange = { ...range, verseStart: verse, verseEnd: verse };
-    return highlights.find((highlight) => hasOverlap(highlight, verseRange))?.color ?? null;
+    const reference = { ...range, verse };
+    return highlights.find((highlight) => containsVerse(highlight, reference))?.color ?? null;
   };
 
   const firstColor = getVerseColor(range.verseStart);

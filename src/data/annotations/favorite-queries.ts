@@ -1,11 +1,11 @@
 import type { SqlExecutor } from '@/lib/database/database';
 import { upsertRecords } from '@/lib/database/records-database';
+import { isSameRange } from '@/lib/scripture/range-rules';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 import { parseFavoriteRow } from './annotation';
 import type { Favorite } from './annotation';
 import { deleteAnnotations, getOverlappingRows } from './annotation-queries';
-import { isSameRange } from './range-rules';
 
 /** Returns the deleted favourite, or null if none has exactly `range`. */
 export async function deleteFavorite(

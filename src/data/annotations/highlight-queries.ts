@@ -1,11 +1,11 @@
 import type { SqlExecutor } from '@/lib/database/database';
 import { upsertRecords } from '@/lib/database/records-database';
+import { containsRange } from '@/lib/scripture/range-rules';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 import type { Highlight } from './annotation';
 import { deleteAnnotations, getOverlappingRows } from './annotation-queries';
 import { splitHighlight } from './highlight-rules';
-import { containsRange } from './range-rules';
 
 export async function clearHighlights(
   transaction: SqlExecutor,

@@ -1,8 +1,8 @@
 import type { ColorName } from '@/constants/colors';
+import { hasOverlap } from '@/lib/scripture/range-rules';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 import type { Highlight, HighlightColor } from './annotation';
-import { hasOverlap } from './range-rules';
 
 export const highlightPaletteNames: Record<HighlightColor, ColorName> = {
   yellow: 'highlightYellow',

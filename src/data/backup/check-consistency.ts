@@ -1,9 +1,9 @@
-import type { VerseRange } from '@/lib/scripture/reference';
+import { getRangeKey } from '@/lib/scripture/reference-keys';
+import { listVerseIds } from '@/lib/scripture/verse-id';
 
 import { joinPlansWithDays } from './backup';
 import type { BackupRecords } from './backup';
 import { BackupError } from './backup-error';
-import { getChapterKey, getRangeKey } from './record-keys';
 
 const listsWithIds = [
   'journal',
@@ -18,9 +18,9 @@ const listsWithIds = [
 function checkUniqueKeys<Item>(
   listName: keyof BackupRecords,
   items: readonly Item[],
-  getKeys: (item: Item) => string[]
+  getKeys: (item: Item) => (string | number)[]
 ): void {
-  const seenKeys = new Set<string>();
+  const seenKeys = new Set<string | number>();
   for (const [index, item] of items.entries()) {
     for (const key of getKeys(item)) {
       if (seenKeys.has(key)) {
@@ -29,14 +29,6 @@ function checkUniqueKeys<Item>(
       seenKeys.add(key);
     }
   }
-}
-
-function getVerseKeys(range: VerseRange): string[] {
-  const length = range.verseEnd - range.verseStart + 1;
-  return Array.from(
-    { length },
-    (_, offset) => `${getChapterKey(range)}:${range.verseStart + offset}`
-  );
 }
 
 /** Each day must belong to a plan, and each plan must have the indexes 0 to `days` − 1. */
@@ -62,7 +54,7 @@ export function checkConsistency(records: BackupRecords): void {
   }
   checkUniqueKeys('journal', records.journal, ({ date }) => [date]);
   checkUniqueKeys('favorites', records.favorites, (favorite) => [getRangeKey(favorite)]);
-  checkUniqueKeys('highlights', records.highlights, getVerseKeys);
+  checkUniqueKeys('highlights', records.highlights, listVerseIds);
   checkUniqueKeys('planDays', records.planDays, (day) => [`${day.planId} ${day.scheduledDate}`]);
   checkPlanDays(records);
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { books } from '@/lib/scripture/books';
+import { listChapters } from '@/lib/scripture/reference';
 import type { ChapterReference } from '@/lib/scripture/reference';
-import { getChapterCount } from '@/lib/scripture/versification';
 
 const audioTargetSchema = z.object({ kind: z.literal('audio'), book: z.int(), chapter: z.int() });
 
@@ -46,9 +46,7 @@ export function createAudioTarget({ book, chapter }: ChapterReference): AudioTar
 }
 
 export function createBookTargets(book: number): AudioTarget[] {
-  return Array.from({ length: getChapterCount(book) }, (_, index) =>
-    createAudioTarget({ book, chapter: index + 1 })
-  );
+  return listChapters(book).map(createAudioTarget);
 }
 
 export const allAudioTargets = books.flatMap(({ number }) => createBookTargets(number));

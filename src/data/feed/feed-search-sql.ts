@@ -1,7 +1,7 @@
 import { books } from '@/lib/scripture/books';
 import { getReferenceRange } from '@/lib/scripture/parse-reference';
+import { listChapters } from '@/lib/scripture/reference';
 import { getVerseId } from '@/lib/scripture/verse-id';
-import { getChapterCount } from '@/lib/scripture/versification';
 
 import type { FeedSearch } from './feed-search';
 
@@ -47,9 +47,7 @@ function createVerseFlags(verseIds: readonly number[]): string {
 /** Returns the id of each chapter's first verse, by book. */
 function getFirstVerseIds(): number[][] {
   return books.map(({ number: book }) =>
-    Array.from({ length: getChapterCount(book) }, (_, index) =>
-      getVerseId({ book, chapter: index + 1, verse: 1 })
-    )
+    listChapters(book).map(({ chapter }) => getVerseId({ book, chapter, verse: 1 }))
   );
 }
 

@@ -1,5 +1,5 @@
 import type { VerseRange } from '@/lib/scripture/reference';
-import { getVerseId } from '@/lib/scripture/verse-id';
+import { getVerseId, listVerseIds } from '@/lib/scripture/verse-id';
 
 import type { Plan, PlanDay, PlanWithDays } from './plan';
 import { applyReadFlags } from './plan-progress';
@@ -11,11 +11,6 @@ type VerseFlags = Map<number, boolean[]>;
 interface PassagePart {
   passage: VerseRange;
   isRead: boolean;
-}
-
-function listVerseIds({ book, chapter, verseStart, verseEnd }: VerseRange): number[] {
-  const firstId = getVerseId({ book, chapter, verse: verseStart });
-  return Array.from({ length: verseEnd - verseStart + 1 }, (_, offset) => firstId + offset);
 }
 
 function collectVerseFlags(days: readonly PlanDay[]): VerseFlags {

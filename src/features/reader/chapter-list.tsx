@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasNoteMarker } from '@/data/annotations/chapter-annotations';
-import { hasOverlap } from '@/data/annotations/range-rules';
 import type { AlignedVerse } from '@/data/english/alignment';
 import type { DisplayMode } from '@/data/reading/display-mode';
 import { useReadingState } from '@/data/reading/reading-store';
 import { getVerseRange } from '@/data/scripture/verse';
+import { hasOverlap } from '@/lib/scripture/range-rules';
 import type { ChapterReference, VerseRange } from '@/lib/scripture/reference';
 
 import { ChapterFooter } from './chapter-footer';

@@ -1,4 +1,4 @@
-import { isSameRange } from '@/data/annotations/range-rules';
+import { isSameRange } from '@/lib/scripture/range-rules';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 /** Returns the selection after a tap on `tapped`, which is one verse or one merged verse. */

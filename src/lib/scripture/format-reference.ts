@@ -2,7 +2,7 @@ import { getBook, psalmsBook } from './books';
 import type { BookNameStyle } from './books';
 import type { ChapterReference, VerseRange, VerseReference } from './reference';
 
-type NameLength = 'long' | 'short';
+export type NameLength = 'long' | 'short';
 
 /** 约翰福音, or 约 when short. */
 export function formatBook(

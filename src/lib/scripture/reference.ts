@@ -49,6 +49,18 @@ export function isSameChapter(first: ChapterReference, second: ChapterReference)
   return first.book === second.book && first.chapter === second.chapter;
 }
 
+export function containsVerse(range: VerseRange, reference: VerseReference): boolean {
+  const { verse } = reference;
+  return isSameChapter(range, reference) && range.verseStart <= verse && verse <= range.verseEnd;
+}
+
+export function listChapters(book: number): ChapterReference[] {
+  return Array.from({ length: getChapterCount(book) }, (_, index) => ({
+    book,
+    chapter: index + 1,
+  }));
+}
+
 /** Returns null after Revelation 22. */
 export function getNextChapter({ book, chapter }: ChapterReference): ChapterReference | null {
   if (chapter < getChapterCount(book)) return { book, chapter: chapter + 1 };
@@ -68,10 +80,7 @@ export function getChapterRange({ book, chapter }: ChapterReference): VerseRange
 /** Returns the verses printed as one with `verse`: 6–8 for Psalm 8:7, usually `verse` alone. */
 export function getMergedRange(reference: VerseReference): VerseRange {
   const { book, chapter, verse } = reference;
-  const mergedRange = mergedRanges.find(
-    (range) =>
-      isSameChapter(range, reference) && range.verseStart <= verse && verse <= range.verseEnd
-  );
+  const mergedRange = mergedRanges.find((range) => containsVerse(range, reference));
   return mergedRange ?? { book, chapter, verseStart: verse, verseEnd: verse };
 }
 

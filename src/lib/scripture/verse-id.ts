@@ -1,4 +1,4 @@
-import type { VerseReference } from './reference';
+import type { VerseRange, VerseReference } from './reference';
 import verseCounts from './verse-counts.json';
 
 function buildChapterOffsets(): number[][] {
@@ -18,4 +18,9 @@ export function getVerseId({ book, chapter, verse }: VerseReference): number {
   const offset = chapterOffsets[book - 1]?.[chapter - 1];
   if (offset === undefined) throw new RangeError(`book ${book} has no chapter ${chapter}`);
   return offset + verse;
+}
+
+export function listVerseIds({ book, chapter, verseStart, verseEnd }: VerseRange): number[] {
+  const firstId = getVerseId({ book, chapter, verse: verseStart });
+  return Array.from({ length: verseEnd - verseStart + 1 }, (_, offset) => firstId + offset);
 }

@@ -1,4 +1,4 @@
-import { isSameChapter } from '@/lib/scripture/reference';
+import { containsVerse } from '@/lib/scripture/reference';
 import type { VerseReference } from '@/lib/scripture/reference';
 
 import type { Paragraph } from './reflow-text';
@@ -7,11 +7,7 @@ import { tokenizeMarkup } from './tokenize-markup';
 function isHeadingOfVerse({ kind, text }: Paragraph, reference: VerseReference): boolean {
   if (kind !== 'numbered') return false;
   return tokenizeMarkup(text, reference.book).some(
-    (token) =>
-      token.kind === 'reference' &&
-      isSameChapter(token.range, reference) &&
-      token.range.verseStart <= reference.verse &&
-      reference.verse <= token.range.verseEnd
+    (token) => token.kind === 'reference' && containsVerse(token.range, reference)
   );
 }
 

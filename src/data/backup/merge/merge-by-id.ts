@@ -1,7 +1,7 @@
 import type { Note } from '@/data/annotations/annotation';
-import { getRangeKey } from '@/data/backup/record-keys';
 import type { PlanWithDays } from '@/data/plans/plan';
 import type { PrayerItem } from '@/data/prayers/prayer-item';
+import { getRangeKey } from '@/lib/scripture/reference-keys';
 
 import { getResolution } from './conflict';
 import type { Conflict, MergeOptions } from './conflict';

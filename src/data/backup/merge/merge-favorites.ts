@@ -1,5 +1,5 @@
 import type { Favorite } from '@/data/annotations/annotation';
-import { getRangeKey } from '@/data/backup/record-keys';
+import { getRangeKey } from '@/lib/scripture/reference-keys';
 
 import { getResolution } from './conflict';
 import type { Conflict, MergeOptions } from './conflict';

@@ -1,8 +1,8 @@
 import type { Highlight } from '@/data/annotations/annotation';
 import { splitHighlight } from '@/data/annotations/highlight-rules';
-import { hasOverlap } from '@/data/annotations/range-rules';
-import { getChapterKey } from '@/data/backup/record-keys';
 import { groupItems } from '@/lib/group-items';
+import { hasOverlap } from '@/lib/scripture/range-rules';
+import { getChapterKey } from '@/lib/scripture/reference-keys';
 
 import { getResolution } from './conflict';
 import type { Conflict, MergeOptions } from './conflict';

@@ -1,7 +1,7 @@
-import { getChapterKey } from '@/data/backup/record-keys';
 import { maxHistoryItems } from '@/data/history/history-item';
 import type { HistoryItem } from '@/data/history/history-item';
 import { groupItems } from '@/lib/group-items';
+import { getChapterKey } from '@/lib/scripture/reference-keys';
 
 import type { MergeOptions } from './conflict';
 import { createIdAssigner } from './outcome';

@@ -1,5 +1,5 @@
-import { isSameChapter } from '@/lib/scripture/reference';
-import type { VerseRange } from '@/lib/scripture/reference';
+import { isSameChapter } from './reference';
+import type { VerseRange } from './reference';
 
 export function hasOverlap(first: VerseRange, second: VerseRange): boolean {
   return (

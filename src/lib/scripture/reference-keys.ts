@@ -1,4 +1,4 @@
-import type { ChapterReference, VerseRange } from '@/lib/scripture/reference';
+import type { ChapterReference, VerseRange } from './reference';
 
 export function getChapterKey({ book, chapter }: ChapterReference): string {
   return `${book}:${chapter}`;
