@@ -1,5 +1,7 @@
+import { createVerseQuotation } from '@/data/scripture/verse';
 import type { Verse } from '@/data/scripture/verse';
 import { removePsalmHeadings } from '@/lib/scripture/psalm-headings';
+import { createQuotation } from '@/lib/scripture/quotation';
 import { isSameChapter } from '@/lib/scripture/reference';
 import type { ChapterReference, VerseRange, VerseReference } from '@/lib/scripture/reference';
 import type { EnglishVerse } from '@/services/english-archive';
@@ -76,4 +78,12 @@ export function joinEnglishText(rows: readonly AlignedVerse[]): string {
   return rows
     .flatMap((row) => (row.english === null ? [] : removePsalmHeadings(row.english, row)))
     .join(' ');
+}
+
+export function createEnglishQuotation(rows: readonly AlignedVerse[]): string {
+  return createQuotation(joinEnglishText(rows));
+}
+
+export function createChineseQuotation(rows: readonly AlignedVerse[]): string {
+  return createVerseQuotation(rows.flatMap(({ chinese }) => chinese ?? []));
 }

@@ -1,9 +1,7 @@
-import { joinVerseText } from '@/data/scripture/verse';
-import { getVersesByRange } from '@/data/scripture/verse-queries';
+import { getQuotations } from '@/data/scripture/verse-queries';
 import { splitHits } from '@/data/search/search-hits';
 import type { HitSegment } from '@/data/search/search-hits';
 import type { SqlExecutor } from '@/lib/database/database';
-import { createQuotation } from '@/lib/scripture/quotation';
 import type { Script } from '@/lib/scripture/script';
 
 import type { FeedRecord } from './feed-record';
@@ -48,13 +46,10 @@ export async function loadFeedItems(
   script: Script,
   search: FeedSearch | null = null
 ): Promise<FeedItem[]> {
-  const versesByRange = await getVersesByRange(scriptureDatabase, records, script);
-  return records.map((record, index) => {
-    const quotation = createQuotation(joinVerseText(versesByRange[index] ?? []));
-    return {
-      record,
-      scriptureExcerpt: createExcerpt(quotation, search),
-      textExcerpt: createExcerpt(record.text.trim(), search),
-    };
-  });
+  const quotations = await getQuotations(scriptureDatabase, records, script);
+  return records.map((record, index) => ({
+    record,
+    scriptureExcerpt: createExcerpt(quotations[index] ?? '', search),
+    textExcerpt: createExcerpt(record.text.trim(), search),
+  }));
 }

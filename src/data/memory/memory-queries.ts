@@ -1,10 +1,8 @@
 import { parseFavoriteRow } from '@/data/annotations/annotation';
 import type { Favorite, FavoriteRow } from '@/data/annotations/annotation';
-import { joinVerseText } from '@/data/scripture/verse';
-import { getVersesByRange } from '@/data/scripture/verse-queries';
+import { getQuotations } from '@/data/scripture/verse-queries';
 import type { SqlExecutor } from '@/lib/database/database';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
-import { createQuotation } from '@/lib/scripture/quotation';
 import type { Script } from '@/lib/scripture/script';
 
 export interface MemoryCard {
@@ -30,10 +28,10 @@ async function selectCards(
   favoritesSql: string
 ): Promise<MemoryCard[]> {
   const rows = await recordsDatabase.getAll<FavoriteRow>(favoritesSql);
-  const versesByRange = await getVersesByRange(scriptureDatabase, rows, script);
+  const quotations = await getQuotations(scriptureDatabase, rows, script);
   return rows.map((row, index) => ({
     favorite: parseFavoriteRow(row),
-    text: createQuotation(joinVerseText(versesByRange[index] ?? [])),
+    text: quotations[index] ?? '',
   }));
 }
 

@@ -6,7 +6,7 @@ import { useServices } from '@/contexts/services-context';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 import type { Verse } from './verse';
-import { getRangeVerses } from './verse-queries';
+import { getQuotations, getRangeVerses } from './verse-queries';
 
 export function useRangeVerses(range: VerseRange): UseQueryResult<Verse[]> {
   const { scriptureDatabase } = useServices();
@@ -15,5 +15,15 @@ export function useRangeVerses(range: VerseRange): UseQueryResult<Verse[]> {
   return useQuery({
     queryKey: ['scripture', 'range', script, book, chapter, verseStart, verseEnd],
     queryFn: () => getRangeVerses(scriptureDatabase, range, script),
+  });
+}
+
+/** Returns the text of each range, at the index of that range. */
+export function useQuotations(ranges: readonly VerseRange[]): UseQueryResult<string[]> {
+  const { scriptureDatabase } = useServices();
+  const { script } = useLocale();
+  return useQuery({
+    queryKey: ['scripture', 'quotations', script, ranges],
+    queryFn: () => getQuotations(scriptureDatabase, ranges, script),
   });
 }

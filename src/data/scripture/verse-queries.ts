@@ -3,6 +3,7 @@ import { expandToMergedVerses, getChapterRange } from '@/lib/scripture/reference
 import type { ChapterReference, VerseRange } from '@/lib/scripture/reference';
 import type { Script } from '@/lib/scripture/script';
 
+import { createVerseQuotation } from './verse';
 import type { Verse } from './verse';
 
 const referenceColumns = 'book, chapter, verse, verse_end AS verseEnd';
@@ -55,6 +56,16 @@ export async function getVersesByRange(
   const versesByRange = ranges.map((): Verse[] => []);
   for (const { rangeIndex, ...verse } of rows) versesByRange[rangeIndex]?.push(verse);
   return versesByRange;
+}
+
+/** Returns the quotation of each range, at the index of that range, with one statement. */
+export async function getQuotations(
+  database: SqlExecutor,
+  ranges: readonly VerseRange[],
+  script: Script
+): Promise<string[]> {
+  const versesByRange = await getVersesByRange(database, ranges, script);
+  return versesByRange.map(createVerseQuotation);
 }
 
 /** Returns the verses in canonical order. `verseIds` are values of `getVerseId`. */

@@ -1,3 +1,4 @@
+import { createQuotation } from '@/lib/scripture/quotation';
 import type { VerseRange, VerseReference } from '@/lib/scripture/reference';
 import { removeTranslatorNotes } from '@/lib/scripture/verse-text';
 
@@ -21,4 +22,8 @@ export function getVerseRange({
 /** Returns the running text of Chinese `verses`, without titles or translators' notes. */
 export function joinVerseText(verses: readonly Verse[]): string {
   return verses.map(({ text }) => removeTranslatorNotes(text)).join('');
+}
+
+export function createVerseQuotation(verses: readonly Verse[]): string {
+  return createQuotation(joinVerseText(verses));
 }

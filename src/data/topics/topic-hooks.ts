@@ -3,10 +3,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useLocale } from '@/contexts/locale-context';
 import { useServices } from '@/contexts/services-context';
-import { joinVerseText } from '@/data/scripture/verse';
-import { getVersesByRange } from '@/data/scripture/verse-queries';
-import { createQuotation } from '@/lib/scripture/quotation';
-import type { VerseRange } from '@/lib/scripture/reference';
 
 import type { ProphecyGroup } from './prophecy';
 import type { TopicGroup } from './topic';
@@ -28,18 +24,5 @@ export function useProphecyGroups(): UseQueryResult<ProphecyGroup[]> {
   return useQuery({
     queryKey: ['scripture', 'prophecyGroups', language],
     queryFn: () => getProphecyGroups(scriptureDatabase, language),
-  });
-}
-
-/** Returns the text of each range, at the index of that range. */
-export function useQuotations(ranges: readonly VerseRange[]): UseQueryResult<string[]> {
-  const { scriptureDatabase } = useServices();
-  const { script } = useLocale();
-  return useQuery({
-    queryKey: ['scripture', 'quotations', script, ranges],
-    async queryFn() {
-      const versesByRange = await getVersesByRange(scriptureDatabase, ranges, script);
-      return versesByRange.map((verses) => createQuotation(joinVerseText(verses)));
-    },
   });
 }

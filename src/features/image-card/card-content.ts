@@ -1,9 +1,7 @@
-import { joinEnglishText } from '@/data/english/alignment';
+import { createChineseQuotation, createEnglishQuotation } from '@/data/english/alignment';
 import type { AlignedVerse } from '@/data/english/alignment';
-import { joinVerseText } from '@/data/scripture/verse';
 import { createReferenceFormatter } from '@/i18n/reference-formatter';
 import { formatRange } from '@/lib/scripture/format-reference';
-import { createQuotation } from '@/lib/scripture/quotation';
 import type { VerseRange } from '@/lib/scripture/reference';
 import type { Script } from '@/lib/scripture/script';
 
@@ -25,12 +23,8 @@ export function createCardContent(
   choice: TranslationChoice,
   script: Script
 ): CardContent {
-  const chineseVerses = rows.flatMap((row) => row.chinese ?? []);
-  const chinese: CardText = {
-    language: 'chinese',
-    text: createQuotation(joinVerseText(chineseVerses)),
-  };
-  const english: CardText = { language: 'english', text: createQuotation(joinEnglishText(rows)) };
+  const chinese: CardText = { language: 'chinese', text: createChineseQuotation(rows) };
+  const english: CardText = { language: 'english', text: createEnglishQuotation(rows) };
 
   if (choice === 'cuv' || english.text === '')
     return { texts: [chinese], reference: formatRange(range, script) };

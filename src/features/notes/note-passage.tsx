@@ -10,11 +10,10 @@ import { PassageText } from '@/components/scripture/passage-text';
 import { Text } from '@/components/text';
 import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/contexts/theme-context';
-import { joinVerseText } from '@/data/scripture/verse';
+import { createVerseQuotation } from '@/data/scripture/verse';
 import { useRangeVerses } from '@/data/scripture/verse-hooks';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import { openPassage } from '@/lib/navigation';
-import { createQuotation } from '@/lib/scripture/quotation';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 const textScale = 0.88;
@@ -61,7 +60,7 @@ export function NotePassage({ range }: { range: VerseRange }): ReactNode {
               scale={textScale}
               numberOfLines={isExpandable ? collapsedLineCount : undefined}
             >
-              {createQuotation(joinVerseText(verses))}
+              {createVerseQuotation(verses)}
             </ReadingText>
           )
         }

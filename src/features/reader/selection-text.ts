@@ -1,9 +1,12 @@
-import { joinEnglishText, selectRangeRows } from '@/data/english/alignment';
+import {
+  createChineseQuotation,
+  createEnglishQuotation,
+  joinEnglishText,
+  selectRangeRows,
+} from '@/data/english/alignment';
 import type { AlignedVerse } from '@/data/english/alignment';
 import type { DisplayMode } from '@/data/reading/display-mode';
-import { joinVerseText } from '@/data/scripture/verse';
 import { formatRange } from '@/lib/scripture/format-reference';
-import { createQuotation } from '@/lib/scripture/quotation';
 import type { VerseRange } from '@/lib/scripture/reference';
 import type { Script } from '@/lib/scripture/script';
 
@@ -24,8 +27,8 @@ export function getSharedTexts({ range, rows, mode }: Selection): 'cuv' | 'web' 
 export function formatSelectionText(selection: Selection, script: Script): string {
   const { range } = selection;
   const rows = selectRangeRows(selection.rows, range);
-  const chineseText = createQuotation(joinVerseText(rows.flatMap(({ chinese }) => chinese ?? [])));
-  const englishText = createQuotation(joinEnglishText(rows));
+  const chineseText = createChineseQuotation(rows);
+  const englishText = createEnglishQuotation(rows);
 
   const cuv = `${chineseText}\n——${formatRange(range, script)}（和合本）`;
   const web = `${englishText}\n— ${formatRange(range, 'english')} (WEB)`;

@@ -5,9 +5,8 @@ import { Card } from '@/components/card';
 import { ReadingText } from '@/components/reading-text';
 import { spacing } from '@/constants/layout';
 import { useTheme } from '@/contexts/theme-context';
-import { joinVerseText } from '@/data/scripture/verse';
+import { createVerseQuotation } from '@/data/scripture/verse';
 import { useRangeVerses } from '@/data/scripture/verse-hooks';
-import { createQuotation } from '@/lib/scripture/quotation';
 import { getMergedRange } from '@/lib/scripture/reference';
 import type { VerseReference } from '@/lib/scripture/reference';
 
@@ -23,7 +22,7 @@ export function VerseCard({ reference, children }: VerseCardProps): ReactNode {
 
   return (
     <Card style={[styles.card, { backgroundColor: colors.background }]}>
-      <ReadingText scale={0.9}>{createQuotation(joinVerseText(verses))}</ReadingText>
+      <ReadingText scale={0.9}>{createVerseQuotation(verses)}</ReadingText>
       {children}
     </Card>
   );

@@ -8,10 +8,12 @@ import { ReadingText } from '@/components/reading-text';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { minTouchTarget, spacing } from '@/constants/layout';
-import { joinEnglishText, selectRangeRows } from '@/data/english/alignment';
-import { joinVerseText } from '@/data/scripture/verse';
+import {
+  createChineseQuotation,
+  createEnglishQuotation,
+  selectRangeRows,
+} from '@/data/english/alignment';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
-import { createQuotation } from '@/lib/scripture/quotation';
 import { getMergedRange } from '@/lib/scripture/reference';
 
 import type { DatedDevotional } from './devotional-loader';
@@ -26,10 +28,7 @@ export function KeyVerse({ devotional }: { devotional: DatedDevotional }): React
 
   const range = getMergedRange({ book: passage.book, chapter: passage.chapter, verse: keyVerse });
   const rows = selectRangeRows(verses, range);
-  const chineseVerses = rows.flatMap(({ chinese }) => chinese ?? []);
-  const text = createQuotation(
-    isEnglishShown ? joinEnglishText(rows) : joinVerseText(chineseVerses)
-  );
+  const text = isEnglishShown ? createEnglishQuotation(rows) : createChineseQuotation(rows);
 
   const openImageCard = (): void => {
     const texts = isEnglishShown ? 'web' : 'cuv';

@@ -10,11 +10,10 @@ import type { TouchableProps } from '@/components/touchable';
 import type { ColorName } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
-import { joinEnglishText } from '@/data/english/alignment';
+import { createEnglishQuotation } from '@/data/english/alignment';
 import { useAlignedRange } from '@/data/english/english-hooks';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import { openPassage } from '@/lib/navigation';
-import { createQuotation } from '@/lib/scripture/quotation';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 interface PassageLinkProps extends Pick<TouchableProps, 'style'> {
@@ -28,7 +27,7 @@ interface PassageLinkProps extends Pick<TouchableProps, 'style'> {
 /** Renders nothing unless the English text is installed. */
 function EnglishQuotation({ range }: { range: VerseRange }): ReactNode {
   const { data: rows = [] } = useAlignedRange(range);
-  const quotation = createQuotation(joinEnglishText(rows));
+  const quotation = createEnglishQuotation(rows);
   if (quotation === '') return null;
 
   return (

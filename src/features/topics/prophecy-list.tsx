@@ -8,8 +8,8 @@ import { ScreenList } from '@/components/screen-list';
 import { Text } from '@/components/text';
 import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/contexts/theme-context';
+import { useQuotations } from '@/data/scripture/verse-hooks';
 import type { Prophecy, ProphecyGroup } from '@/data/topics/prophecy';
-import { useQuotations } from '@/data/topics/topic-hooks';
 
 import { GroupBanner } from './group-banner';
 import { PassageLink } from './passage-link';

@@ -9,9 +9,10 @@ import { NotFoundScreen } from '@/components/not-found-screen';
 import { QueryContent } from '@/components/query-content';
 import { Screen, ScreenFooter } from '@/components/screen';
 import { ScreenList } from '@/components/screen-list';
+import { useQuotations } from '@/data/scripture/verse-hooks';
 import { comfortGroupId, findTopic } from '@/data/topics/topic';
 import type { TopicLocation } from '@/data/topics/topic';
-import { useQuotations, useTopicGroups } from '@/data/topics/topic-hooks';
+import { useTopicGroups } from '@/data/topics/topic-hooks';
 
 import { GroupBanner } from './group-banner';
 import { PassageLink } from './passage-link';
