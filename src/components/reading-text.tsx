@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { serifFonts } from '@/constants/fonts';
+import { scriptureFonts, serifFonts } from '@/constants/fonts';
 import { useLocale } from '@/contexts/locale-context';
 import { lineSpacingRange } from '@/data/reading/reading-state';
 import { useReadingState } from '@/data/reading/reading-store';
-import { scriptLanguages } from '@/i18n/languages';
 
 import { Text } from './text';
 import type { TextProps } from './text';
@@ -44,7 +43,7 @@ export function ReadingText({
   const fontLineSpacing = font === 'latin' ? getLatinLineSpacing(lineSpacing) : lineSpacing;
   const lineHeight = isInline ? undefined : Math.round(fontSize * fontLineSpacing);
   const fontFamilies = {
-    scripture: serifFonts[scriptLanguages[script]].regular,
+    scripture: scriptureFonts[script].regular,
     content: serifFonts[language].regular,
     latin: serifFonts.en.regular,
     system: undefined,

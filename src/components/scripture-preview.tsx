@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { serifFonts } from '@/constants/fonts';
+import { scriptureFonts } from '@/constants/fonts';
 import { useLocale } from '@/contexts/locale-context';
-import { scriptLanguages } from '@/i18n/languages';
 
 import { Text } from './text';
 import type { TextProps } from './text';
@@ -11,7 +10,7 @@ import type { TextProps } from './text';
 /** The first lines of a passage in a list row. The reading settings do not apply to it. */
 export function ScripturePreview({ style, ...props }: Omit<TextProps, 'variant'>): ReactNode {
   const { script } = useLocale();
-  const fontFamily = serifFonts[scriptLanguages[script]].regular;
+  const fontFamily = scriptureFonts[script].regular;
   return <Text numberOfLines={2} {...props} style={[styles.text, { fontFamily }, style]} />;
 }
 

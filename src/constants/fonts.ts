@@ -5,3 +5,8 @@ export const serifFonts = {
   'zh-Hant': { regular: 'NotoSerifTC_400Regular', bold: 'NotoSerifTC_700Bold' },
   en: { regular: 'Literata_400Regular', bold: 'Literata_700Bold' },
 } as const satisfies Record<Language, { regular: string; bold: string }>;
+
+export const scriptureFonts = {
+  simplified: serifFonts['zh-Hans'],
+  traditional: serifFonts['zh-Hant'],
+} as const;

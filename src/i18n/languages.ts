@@ -10,11 +10,6 @@ export const languageNames: Record<Language, string> = {
   en: 'English',
 };
 
-export const scriptLanguages: Record<Script, Language> = {
-  simplified: 'zh-Hans',
-  traditional: 'zh-Hant',
-};
-
 const traditionalTagPattern = /^(zh-(Hant|TW|HK|MO)|yue)\b/i;
 
 function matchLanguageTag(languageTag: string): Language | null {

@@ -17,6 +17,11 @@ interface ArtworkProps extends ViewProps {
   preset: ArtworkPreset;
 }
 
+/** Cycles through `landscapePresets`. */
+export function getLandscapePreset(index: number): ArtworkPreset {
+  return landscapePresets[index % landscapePresets.length] ?? landscapePresets[0];
+}
+
 function Landscape({ children }: { children: ReactNode }): ReactNode {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 390 400" preserveAspectRatio="xMidYMax meet">

@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { serifFonts } from '@/constants/fonts';
+import { scriptureFonts } from '@/constants/fonts';
 import { radii } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { useTheme } from '@/contexts/theme-context';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
-import { scriptLanguages } from '@/i18n/languages';
 import { getBook } from '@/lib/scripture/books';
 
 interface BookTileProps {
@@ -39,7 +38,7 @@ export function BookTile({ book, isExpanded, onPress }: BookTileProps): ReactNod
       <Text
         variant="heading"
         color={isExpanded ? 'primary' : 'text'}
-        style={{ fontFamily: serifFonts[scriptLanguages[script]].bold }}
+        style={{ fontFamily: scriptureFonts[script].bold }}
       >
         {abbreviations[script]}
       </Text>

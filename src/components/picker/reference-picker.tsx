@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/chip';
-import { ChipGroup } from '@/components/chip-group';
 import { Divider } from '@/components/divider';
 import { maxContentWidth, spacing } from '@/constants/layout';
-import { getTestament, testaments } from '@/lib/scripture/books';
+import { getTestament } from '@/lib/scripture/books';
 import { getReferenceRange } from '@/lib/scripture/parse-reference';
 import type { ValidReference } from '@/lib/scripture/parse-reference';
 import { getChapterCount } from '@/lib/scripture/versification';
@@ -18,6 +17,7 @@ import { BookList } from './book-list';
 import { ChapterPanel } from './chapter-panel';
 import type { SelectionProps } from './chapter-panel';
 import { ReferenceField } from './reference-field';
+import { TestamentPicker } from './testament-picker';
 import { useScrollIntoView } from './use-scroll-into-view';
 
 interface ReferencePickerProps extends SelectionProps {
@@ -73,12 +73,7 @@ function PickerContent({ layout, mode, ...selectionProps }: ReferencePickerProps
       <View style={styles.controls}>
         <ReferenceField onSubmit={selectTypedReference} />
         <View style={styles.chips}>
-          <ChipGroup
-            values={testaments}
-            selectedValue={testament}
-            getLabel={(value) => t(`testaments.${value}`)}
-            onSelect={setTestament}
-          />
+          <TestamentPicker selectedTestament={testament} onSelect={setTestament} />
           {mode !== 'verse' && (
             <Chip
               icon="hash"

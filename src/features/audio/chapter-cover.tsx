@@ -3,10 +3,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ChapterArtwork } from '@/components/player/chapter-artwork';
 import { Text } from '@/components/text';
-import { serifFonts } from '@/constants/fonts';
+import { scriptureFonts } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
-import { scriptLanguages } from '@/i18n/languages';
 import { formatBook } from '@/lib/scripture/format-reference';
 import type { ChapterReference } from '@/lib/scripture/reference';
 
@@ -23,7 +22,7 @@ export function ChapterCover({ chapter }: { chapter: ChapterReference }): ReactN
   if (availableHeight < 0) return null;
 
   const height = Math.min(Math.max(availableHeight, minHeight), maxHeight);
-  const fonts = serifFonts[scriptLanguages[script]];
+  const fonts = scriptureFonts[script];
 
   return (
     <ChapterArtwork

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { scriptureFonts } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { usePlayer } from '@/data/audio/player-hooks';
 import { createBookTargets } from '@/data/downloads/download';
 import { useDownloadActions, useDownloadSummary } from '@/data/downloads/download-hooks';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
-import { scriptLanguages } from '@/i18n/languages';
 
 import { DownloadHero } from './download-hero';
 import { useDownloadText } from './use-download-text';
@@ -34,7 +34,7 @@ export function BookHeader({ book }: { book: number }): ReactNode {
     <View style={styles.header}>
       <DownloadHero
         title={formatBook(book)}
-        titleLanguage={scriptLanguages[script]}
+        titleFontFamily={scriptureFonts[script].bold}
         detail={formatSummary(summary, targets)}
       />
       {remainingCount > 0 && (

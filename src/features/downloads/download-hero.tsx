@@ -4,28 +4,22 @@ import { StyleSheet } from 'react-native';
 
 import { Artwork } from '@/components/artwork/artwork';
 import { Text } from '@/components/text';
-import { serifFonts } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/layout';
-import type { Language } from '@/i18n/languages';
 
 interface DownloadHeroProps {
   title: string;
-  /** Selects the font of `title`. */
-  titleLanguage: Language;
+  titleFontFamily: string;
   detail: string;
 }
 
-export function DownloadHero({ title, titleLanguage, detail }: DownloadHeroProps): ReactNode {
+export function DownloadHero({ title, titleFontFamily, detail }: DownloadHeroProps): ReactNode {
   const { t } = useTranslation('audio');
   return (
     <Artwork preset="sea" style={styles.hero}>
       <Text variant="label" color="accent">
         {t('recording')}
       </Text>
-      <Text
-        variant="heading"
-        style={[styles.title, { fontFamily: serifFonts[titleLanguage].bold }]}
-      >
+      <Text variant="heading" style={[styles.title, { fontFamily: titleFontFamily }]}>
         {title}
       </Text>
       <Text variant="secondary" color="textSecondary">

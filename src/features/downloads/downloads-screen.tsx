@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { ChipGroup } from '@/components/chip-group';
 import { EmptyState } from '@/components/empty-state';
 import { ScreenList } from '@/components/screen-list';
+import { serifFonts } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { useServices } from '@/contexts/services-context';
@@ -40,7 +41,7 @@ function StorageSummary(): ReactNode {
   return (
     <DownloadHero
       title={title}
-      titleLanguage={language}
+      titleFontFamily={serifFonts[language].bold}
       detail={t('freeSpace', { size: formatByteCount(fileStorage.getFreeBytes()) })}
     />
   );

@@ -4,10 +4,9 @@ import type { TextStyle } from 'react-native';
 
 import { Artwork } from '@/components/artwork/artwork';
 import type { ArtworkPreset } from '@/components/artwork/artwork';
-import { serifFonts } from '@/constants/fonts';
+import { scriptureFonts, serifFonts } from '@/constants/fonts';
 import { useLocale } from '@/contexts/locale-context';
 import { useTheme } from '@/contexts/theme-context';
-import { scriptLanguages } from '@/i18n/languages';
 
 import { cardSize } from './card-layout';
 import type { CardLayout } from './card-layout';
@@ -30,7 +29,7 @@ function CardText({ layout, reference, scale }: CardTextProps): ReactNode {
   const { colors } = useTheme();
   const { script } = useLocale();
   const fontFamilies = {
-    chinese: serifFonts[scriptLanguages[script]].regular,
+    chinese: scriptureFonts[script].regular,
     english: serifFonts.en.regular,
   };
 

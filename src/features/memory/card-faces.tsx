@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Artwork, landscapePresets } from '@/components/artwork/artwork';
+import { Artwork, getLandscapePreset } from '@/components/artwork/artwork';
 import { Text } from '@/components/text';
-import { serifFonts } from '@/constants/fonts';
+import { scriptureFonts } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { useTheme } from '@/contexts/theme-context';
 import type { MemoryCard } from '@/data/memory/memory-queries';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
-import { scriptLanguages } from '@/i18n/languages';
 import { getVerseId } from '@/lib/scripture/verse-id';
 
 import { CardHint } from './card-hint';
@@ -45,16 +44,15 @@ export function CardFront({
   const { script } = useLocale();
   const { formatRange } = useReferenceFormatter();
   // A verse has the same scene at every review, as a cue for recall.
-  const presetIndex =
-    getVerseId({ ...favorite, verse: favorite.verseStart }) % landscapePresets.length;
+  const preset = getLandscapePreset(getVerseId({ ...favorite, verse: favorite.verseStart }));
 
   return (
-    <Artwork preset={landscapePresets[presetIndex] ?? 'dawn'} style={styles.face}>
+    <Artwork preset={preset} style={styles.face}>
       <View style={styles.sky}>
         <FaceContent onPress={onPress}>
           <Text
             variant={isHintShown ? 'heading' : 'title'}
-            style={[styles.text, { fontFamily: serifFonts[scriptLanguages[script]].bold }]}
+            style={[styles.text, { fontFamily: scriptureFonts[script].bold }]}
           >
             {formatRange(favorite)}
           </Text>

@@ -2,10 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components/error-state';
-import { StackHeader } from '@/components/header';
 import { NotFoundScreen } from '@/components/not-found-screen';
-import { Screen } from '@/components/screen';
+import { PendingScreen } from '@/components/pending-screen';
 import { useNote } from '@/data/annotations/note-hooks';
 
 import { NoteEditor } from './note-editor';
@@ -13,15 +11,11 @@ import { NoteEditor } from './note-editor';
 export function EditNoteScreen(): ReactNode {
   const { t } = useTranslation('notes');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: note, isError, refetch } = useNote(id);
+  const query = useNote(id);
+  const note = query.data;
 
   if (note === null) return <NotFoundScreen />;
   if (note) return <NoteEditor key={id} id={id} range={note} storedNote={note} />;
 
-  return (
-    <Screen>
-      <StackHeader title={t('editor.title')} />
-      {isError && <ErrorState kind="read" onRetry={() => void refetch()} />}
-    </Screen>
-  );
+  return <PendingScreen title={t('editor.title')} query={query} />;
 }

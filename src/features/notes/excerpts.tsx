@@ -4,13 +4,12 @@ import type { TextStyle } from 'react-native';
 
 import { ScripturePreview } from '@/components/scripture-preview';
 import { Text } from '@/components/text';
-import { serifFonts } from '@/constants/fonts';
+import { scriptureFonts } from '@/constants/fonts';
 import { useLocale } from '@/contexts/locale-context';
 import { useTheme } from '@/contexts/theme-context';
 import type { HighlightColor } from '@/data/annotations/annotation';
 import { highlightPaletteNames } from '@/data/annotations/highlight-rules';
 import type { HitSegment } from '@/data/search/search-hits';
-import { scriptLanguages } from '@/i18n/languages';
 
 interface ExcerptProps {
   segments: readonly HitSegment[];
@@ -43,7 +42,7 @@ export function ScriptureExcerpt({
 }: ScriptureExcerptProps): ReactNode {
   const { colors } = useTheme();
   const { script } = useLocale();
-  const hitStyle = { fontFamily: serifFonts[scriptLanguages[script]].bold };
+  const hitStyle = { fontFamily: scriptureFonts[script].bold };
   const tint = highlightColor && { backgroundColor: colors[highlightPaletteNames[highlightColor]] };
   return (
     <ScripturePreview

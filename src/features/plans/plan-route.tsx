@@ -2,10 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components/error-state';
-import { StackHeader } from '@/components/header';
 import { NotFoundScreen } from '@/components/not-found-screen';
-import { Screen } from '@/components/screen';
+import { PendingScreen } from '@/components/pending-screen';
 import type { PlanWithDays } from '@/data/plans/plan';
 import { usePlanWithDays } from '@/data/plans/plan-hooks';
 import { recordIdSchema } from '@/lib/database/record-id';
@@ -20,12 +18,7 @@ function LoadedPlan({ planId, children }: PlanRouteProps & { planId: string }): 
   if (query.data) return children(query.data);
   if (query.data === null) return <NotFoundScreen />;
 
-  return (
-    <Screen>
-      <StackHeader title={query.isError ? t('title') : ''} />
-      {query.isError && <ErrorState kind="read" onRetry={() => void query.refetch()} />}
-    </Screen>
-  );
+  return <PendingScreen title={query.isError ? t('title') : ''} query={query} />;
 }
 
 /** Loads the plan that the route's `id` parameter names. */

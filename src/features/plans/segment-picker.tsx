@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 
-import { ChipGroup } from '@/components/chip-group';
 import { TabHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { BookGrid } from '@/components/picker/book-grid';
 import { ReferencePicker } from '@/components/picker/reference-picker';
+import { TestamentPicker } from '@/components/picker/testament-picker';
 import { Screen, ScreenScrollView } from '@/components/screen';
 import type { PlanSegment } from '@/data/plans/plan';
 import { countVerses, createBookSegment, createRangeSegment } from '@/data/plans/plan-passages';
-import { getTestament, testaments } from '@/lib/scripture/books';
+import { getTestament } from '@/lib/scripture/books';
 import type { ChapterReference } from '@/lib/scripture/reference';
 
 export type PickerTarget = 'book' | keyof PlanSegment;
@@ -31,17 +31,11 @@ interface WholeBookPickerProps {
 }
 
 function WholeBookPicker({ initialBook = 1, onSelect }: WholeBookPickerProps): ReactNode {
-  const { t } = useTranslation('picker');
   const [testament, setTestament] = useState(getTestament(initialBook));
   return (
     <ScreenScrollView>
       <View>
-        <ChipGroup
-          values={testaments}
-          selectedValue={testament}
-          getLabel={(value) => t(`testaments.${value}`)}
-          onSelect={setTestament}
-        />
+        <TestamentPicker selectedTestament={testament} onSelect={setTestament} />
         <BookGrid
           testament={testament}
           expandedBook={null}

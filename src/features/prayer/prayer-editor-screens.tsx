@@ -3,10 +3,8 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components/error-state';
-import { StackHeader } from '@/components/header';
 import { NotFoundScreen } from '@/components/not-found-screen';
-import { Screen } from '@/components/screen';
+import { PendingScreen } from '@/components/pending-screen';
 import { useServices } from '@/contexts/services-context';
 import { usePrayers } from '@/data/prayers/prayer-hooks';
 import type { PrayerItem } from '@/data/prayers/prayer-item';
@@ -32,16 +30,11 @@ export function NewPrayerScreen(): ReactNode {
 export function EditPrayerScreen(): ReactNode {
   const { t } = useTranslation('prayer');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: prayers, isError, refetch } = usePrayers();
-  const prayer = prayers?.find((candidate) => candidate.id === id);
+  const query = usePrayers();
+  const prayer = query.data?.find((candidate) => candidate.id === id);
 
   if (prayer) return <PrayerForm key={id} prayer={prayer} isStored />;
-  if (prayers) return <NotFoundScreen />;
+  if (query.data) return <NotFoundScreen />;
 
-  return (
-    <Screen>
-      <StackHeader title={t('editor.title')} />
-      {isError && <ErrorState kind="read" onRetry={() => void refetch()} />}
-    </Screen>
-  );
+  return <PendingScreen title={t('editor.title')} query={query} />;
 }

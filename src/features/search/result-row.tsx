@@ -4,13 +4,12 @@ import { StyleSheet } from 'react-native';
 import { ReadingText } from '@/components/reading-text';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { serifFonts } from '@/constants/fonts';
+import { scriptureFonts } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { useTheme } from '@/contexts/theme-context';
 import type { SearchResult } from '@/data/search/search-hooks';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
-import { scriptLanguages } from '@/i18n/languages';
 
 interface ResultRowProps {
   result: SearchResult;
@@ -25,7 +24,7 @@ export function ResultRow({ result, onPress }: ResultRowProps): ReactNode {
   const { formatRange } = useReferenceFormatter();
   const hitStyle = {
     backgroundColor: colors.primaryContainer,
-    fontFamily: serifFonts[scriptLanguages[script]].bold,
+    fontFamily: scriptureFonts[script].bold,
   };
 
   return (

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
-import { serifFonts } from '@/constants/fonts';
+import { scriptureFonts } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
-import { scriptLanguages } from '@/i18n/languages';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 interface StudyHeaderProps {
@@ -30,7 +29,7 @@ export function StudyHeader({ range, verse, onChangeVerse, onClose }: StudyHeade
         variant="heading"
         aria-live="polite"
         maxFontSizeMultiplier={1.4}
-        style={[styles.title, { fontFamily: serifFonts[scriptLanguages[script]].bold }]}
+        style={[styles.title, { fontFamily: scriptureFonts[script].bold }]}
       >
         {formatVerse({ ...range, verse })}
       </Text>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LandscapeBanner } from '@/components/artwork/landscape-banner';
 import { ListCard } from '@/components/list-card';
 import { ListRow } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
@@ -10,7 +11,6 @@ import { radii, spacing } from '@/constants/layout';
 import type { DevotionalSummary } from '@/data/devotionals/devotional';
 import { getDevotionalDay } from '@/data/devotionals/devotional-day';
 import { useDevotional, useDevotionalSummaries } from '@/data/devotionals/devotional-hooks';
-import { GroupArtwork } from '@/features/topics/group-banner';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import { parseCalendarDate } from '@/lib/dates/calendar-date';
@@ -47,14 +47,14 @@ export function MonthDevotionals({ month, dates }: MonthDevotionalsProps): React
 
   return (
     <>
-      <GroupArtwork groupIndex={parseCalendarDate(firstDate).getMonth()} style={styles.theme}>
+      <LandscapeBanner presetIndex={parseCalendarDate(firstDate).getMonth()} style={styles.theme}>
         <Text variant="secondary" color="textSecondary">
           {t('calendar.theme')}
         </Text>
         <Text role="heading" variant="heading" color="accent">
           {firstDevotional?.theme}
         </Text>
-      </GroupArtwork>
+      </LandscapeBanner>
       <QueryContent query={summariesQuery}>
         {(summaries) => (
           <ListCard>

@@ -1,17 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Artwork, landscapePresets } from '@/components/artwork/artwork';
+import { LandscapeBanner } from '@/components/artwork/landscape-banner';
 import { Text } from '@/components/text';
-import { maxContentWidth, radii, spacing } from '@/constants/layout';
-
-interface GroupArtworkProps {
-  /** The position of the topic or prophecy group, which selects the scene. */
-  groupIndex: number;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
+import { radii, spacing } from '@/constants/layout';
 
 interface GroupBannerProps {
   groupIndex: number;
@@ -19,27 +11,14 @@ interface GroupBannerProps {
   introduction: string;
 }
 
-// A scene does not reach the sides of a view that is wider than this.
-const maxAspectRatio = 4;
-
-export function GroupArtwork({ groupIndex, style, children }: GroupArtworkProps): ReactNode {
-  const preset = landscapePresets[groupIndex % landscapePresets.length] ?? 'dawn';
-  const minHeight = Math.min(useWindowDimensions().width, maxContentWidth) / maxAspectRatio;
-  return (
-    <Artwork preset={preset} style={[style, { minHeight }]}>
-      {children}
-    </Artwork>
-  );
-}
-
 export function GroupBanner({ groupIndex, title, introduction }: GroupBannerProps): ReactNode {
   return (
-    <GroupArtwork groupIndex={groupIndex} style={styles.banner}>
+    <LandscapeBanner presetIndex={groupIndex} style={styles.banner}>
       <Text role="heading" variant="title" color="accent" maxFontSizeMultiplier={1.4}>
         {title}
       </Text>
       <Text>{introduction}</Text>
-    </GroupArtwork>
+    </LandscapeBanner>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LandscapeBanner } from '@/components/artwork/landscape-banner';
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { StackHeader } from '@/components/header';
@@ -13,16 +14,14 @@ import { spacing } from '@/constants/layout';
 import type { TopicGroup } from '@/data/topics/topic';
 import { useTopicGroups } from '@/data/topics/topic-hooks';
 
-import { GroupArtwork } from './group-banner';
-
 function TopicGroupCard({ group, index }: { group: TopicGroup; index: number }): ReactNode {
   return (
     <Card style={styles.card}>
-      <GroupArtwork groupIndex={index} style={styles.artwork}>
+      <LandscapeBanner presetIndex={index} style={styles.artwork}>
         <Text role="heading" variant="heading">
           {group.title}
         </Text>
-      </GroupArtwork>
+      </LandscapeBanner>
       <View style={styles.topics}>
         {group.topics.map(({ id, title }) => (
           <Chip
