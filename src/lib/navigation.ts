@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { VerseRange } from '@/lib/scripture/reference';
+import type { TranslationChoice } from '@/lib/scripture/translation-choice';
 
 /** A screen that a link opened has no history, so it returns to Today. */
 export function goBack(): void {
@@ -17,4 +19,12 @@ export function openPassage({ book, chapter, verseStart, verseEnd }: VerseRange)
 export function openTab(path: '/' | '/bible' | '/plans' | '/notes' | '/more'): void {
   if (router.canDismiss()) router.dismissTo(path);
   else router.replace(path);
+}
+
+export function openDevotional(date: CalendarDate): void {
+  router.navigate({ pathname: '/devotional/[date]', params: { date } });
+}
+
+export function openImageCard(range: VerseRange, texts: TranslationChoice): void {
+  router.navigate({ pathname: '/image-card', params: { ...range, texts } });
 }

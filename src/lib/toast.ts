@@ -1,5 +1,7 @@
 import Toast from 'react-native-toast-message';
 
+import { i18n } from '@/i18n/i18n';
+
 export interface ToastContent {
   message: string;
   tone?: 'success' | 'error';
@@ -16,4 +18,8 @@ export function showToast(content: ToastContent): void {
     props: content,
     visibilityTime: needsAttention ? longDurationMs : shortDurationMs,
   });
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({ message, action: { label: i18n.t('actions.undo'), onPress: onUndo } });
 }

@@ -7,8 +7,8 @@ import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/i18n/languages';
 import { createReferenceFormatter } from '@/i18n/reference-formatter';
 import type { SqlExecutor } from '@/lib/database/database';
-import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { formatCalendarDate } from '@/lib/dates/format-date';
+import { getTimestampDate } from '@/lib/dates/timestamp';
 import type { VerseRange } from '@/lib/scripture/reference';
 import type { Script } from '@/lib/scripture/script';
 
@@ -60,7 +60,7 @@ async function getNoteEntries({
     'SELECT * FROM notes ORDER BY book, chapter, verseStart, updatedAt'
   );
   return notes.map((note) => {
-    const date = formatCalendarDate(toCalendarDate(new Date(note.updatedAt)), 'full', language);
+    const date = formatCalendarDate(getTimestampDate(note.updatedAt), 'full', language);
     return { heading: `${formatRange(note)} · ${date}`, range: note, text: note.text };
   });
 }

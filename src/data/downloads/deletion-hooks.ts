@@ -6,7 +6,7 @@ import { invalidateEnglishText } from '@/data/english/english-hooks';
 import { deleteEnglishText } from '@/data/english/english-queries';
 import { useUpdateReadingState } from '@/data/reading/reading-store';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
-import { showToast } from '@/lib/toast';
+import { showUndoToast } from '@/lib/toast';
 
 import { deleteAudio, deleteChapterAudio } from './audio-deletion';
 import { englishTarget } from './download';
@@ -25,17 +25,15 @@ export function useDeleteAudio(): UseMutationResult<void, Error, readonly AudioT
 
 /** Shows a toast with Undo. */
 export function useDeleteChapterAudio(): UseMutationResult<void, Error, AudioTarget> {
-  const { t } = useTranslation(['downloads', 'common']);
+  const { t } = useTranslation('downloads');
   const { formatChapter } = useReferenceFormatter();
   const context = useDownloadContext();
   const { mutate: runUndo } = useMutation({ mutationFn: async (undo: () => void) => undo() });
   return useMutation({
     async mutationFn(target) {
       const restoreChapter = deleteChapterAudio(context, target);
-      showToast({
-        message: t('deletion.done', { name: formatChapter(target) }),
-        action: { label: t('common:actions.undo'), onPress: () => runUndo(restoreChapter) },
-      });
+      const message = t('deletion.done', { name: formatChapter(target) });
+      showUndoToast(message, () => runUndo(restoreChapter));
     },
     meta: { errorMessage: t('deletion.failed') },
   });

@@ -1,5 +1,5 @@
-import { toCalendarDate } from '@/lib/dates/calendar-date';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { getTimestampDate } from '@/lib/dates/timestamp';
 import { groupItems } from '@/lib/group-items';
 
 import type { HistoryItem } from './history-item';
@@ -11,6 +11,6 @@ export interface HistoryDay {
 
 /** Groups `history` by local date, and preserves its order. */
 export function groupHistoryByDay(history: readonly HistoryItem[]): HistoryDay[] {
-  const itemsByDate = groupItems(history, ({ openedAt }) => toCalendarDate(new Date(openedAt)));
+  const itemsByDate = groupItems(history, ({ openedAt }) => getTimestampDate(openedAt));
   return Array.from(itemsByDate, ([date, items]) => ({ date, items }));
 }

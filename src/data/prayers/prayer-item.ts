@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { isBlankText } from '@/lib/blank-text';
 import { recordIdSchema } from '@/lib/database/record-id';
-import { countDaysBetween, toCalendarDate } from '@/lib/dates/calendar-date';
+import { countDaysBetween } from '@/lib/dates/calendar-date';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
-import { timestampSchema } from '@/lib/dates/timestamp';
+import { getTimestampDate, timestampSchema } from '@/lib/dates/timestamp';
 import type { Timestamp } from '@/lib/dates/timestamp';
 
 export const prayerStatuses = ['praying', 'answered', 'archived'] as const;
@@ -56,8 +56,8 @@ export function getPrayerPeriod(
   { createdAt, answeredAt }: Pick<PrayerItem, 'createdAt' | 'answeredAt'>,
   today: CalendarDate
 ): PrayerPeriod {
-  const startDate = toCalendarDate(new Date(createdAt));
-  const answeredDate = answeredAt === null ? null : toCalendarDate(new Date(answeredAt));
+  const startDate = getTimestampDate(createdAt);
+  const answeredDate = answeredAt === null ? null : getTimestampDate(answeredAt);
   // A change of the device clock or time zone can put the end before the start.
   const dayCount = Math.max(1, countDaysBetween(startDate, answeredDate ?? today) + 1);
   return { startDate, answeredDate, dayCount };

@@ -3,7 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { i18n } from '@/i18n/i18n';
 import type { SqlExecutor } from '@/lib/database/database';
 import type { RecordTable } from '@/lib/database/records-database';
-import { showToast } from '@/lib/toast';
+import { showToast, showUndoToast } from '@/lib/toast';
 
 import { useRecordsMutation } from './record-hooks';
 
@@ -40,11 +40,7 @@ export function useUndoableMutation<Variables>(
 
   return useRecordsMutation(tables, writeRecords, {
     onSuccess(offer) {
-      if (!offer) return;
-      showToast({
-        message: offer.message,
-        action: { label: i18n.t('actions.undo'), onPress: () => runUndo(offer.undoWrite) },
-      });
+      if (offer) showUndoToast(offer.message, () => runUndo(offer.undoWrite));
     },
   });
 }

@@ -7,7 +7,7 @@ import { Text } from '@/components/text';
 import { radii, spacing } from '@/constants/layout';
 import { useSettings } from '@/data/settings/settings-hooks';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { getTimestampDate } from '@/lib/dates/timestamp';
 
 export function BackupStatus(): ReactNode {
   const { t } = useTranslation('backup');
@@ -20,7 +20,7 @@ export function BackupStatus(): ReactNode {
         {lastExportedAt === null
           ? t('status.never')
           : t('status.last', {
-              date: formatDate(toCalendarDate(new Date(lastExportedAt)), 'full'),
+              date: formatDate(getTimestampDate(lastExportedAt), 'full'),
             })}
       </Text>
       <Text variant="control">{t('status.onlyCopy')}</Text>

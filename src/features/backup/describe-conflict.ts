@@ -11,6 +11,7 @@ import { createReferenceFormatter } from '@/i18n/reference-formatter';
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { formatCalendarDate } from '@/lib/dates/format-date';
 import { toTimeOfDay } from '@/lib/dates/time-of-day';
+import { getTimestampDate } from '@/lib/dates/timestamp';
 import type { Timestamp } from '@/lib/dates/timestamp';
 import type { Script } from '@/lib/scripture/script';
 
@@ -52,7 +53,7 @@ function describeFavorite({ memory, memoryBox }: Favorite): VersionDescription {
 }
 
 function describePrayer({ title, detail, status, answeredAt }: PrayerItem): VersionDescription {
-  const answeredDate = answeredAt && toCalendarDate(new Date(answeredAt));
+  const answeredDate = answeredAt && getTimestampDate(answeredAt);
   return { text: joinLines(title, detail, i18n.t(`prayer:statuses.${status}`), answeredDate) };
 }
 

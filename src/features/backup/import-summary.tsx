@@ -8,7 +8,7 @@ import { spacing } from '@/constants/layout';
 import type { PendingImport } from '@/data/backup/backup-hooks';
 import { recordTypes } from '@/data/backup/merge/merge-records';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { getTimestampDate } from '@/lib/dates/timestamp';
 
 import { FileCard } from './file-card';
 
@@ -23,7 +23,7 @@ const maxFontScale = 1.3;
 export function ImportSummary({ fileName, backup, preview }: PendingImport): ReactNode {
   const { t } = useTranslation('backup');
   const formatDate = useDateFormatter();
-  const date = formatDate(toCalendarDate(new Date(backup.exportedAt)), 'full');
+  const date = formatDate(getTimestampDate(backup.exportedAt), 'full');
 
   return (
     <FileCard icon="file" title={fileName} description={t('preview.exportedAt', { date })}>

@@ -4,12 +4,9 @@ import { createReferenceFormatter } from '@/i18n/reference-formatter';
 import { formatRange } from '@/lib/scripture/format-reference';
 import type { VerseRange } from '@/lib/scripture/reference';
 import type { Script } from '@/lib/scripture/script';
+import type { TranslationChoice } from '@/lib/scripture/translation-choice';
 
 import type { CardText } from './card-layout';
-
-export const translationChoices = ['cuv', 'web', 'both'] as const;
-
-export type TranslationChoice = (typeof translationChoices)[number];
 
 export interface CardContent {
   texts: CardText[];

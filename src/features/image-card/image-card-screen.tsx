@@ -11,9 +11,10 @@ import { useLocale } from '@/contexts/locale-context';
 import { useAlignedRange } from '@/data/english/english-hooks';
 import { expandToMergedVerses, verseRangeParametersSchema } from '@/lib/scripture/reference';
 import type { VerseRange } from '@/lib/scripture/reference';
+import { translationChoices } from '@/lib/scripture/translation-choice';
+import type { TranslationChoice } from '@/lib/scripture/translation-choice';
 
-import { createCardContent, translationChoices } from './card-content';
-import type { TranslationChoice } from './card-content';
+import { createCardContent } from './card-content';
 import { CardEditor } from './card-editor';
 
 const parametersSchema = verseRangeParametersSchema.and(

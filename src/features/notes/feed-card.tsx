@@ -10,7 +10,7 @@ import { spacing } from '@/constants/layout';
 import type { FeedItem } from '@/data/feed/feed-items';
 import type { FeedRecord, JournalFeedRecord } from '@/data/feed/feed-record';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
-import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { getTimestampDate } from '@/lib/dates/timestamp';
 
 import { ScriptureExcerpt, TextExcerpt } from './excerpts';
 import { openFeedRecord } from './note-navigation';
@@ -28,7 +28,7 @@ function JournalCaption({ record }: { record: JournalFeedRecord }): ReactNode {
   const { formatRange } = useReferenceFormatter();
   const formatShortDate = useShortDateFormatter();
   const reference = formatRange(record);
-  const wasWrittenOnDate = toCalendarDate(new Date(record.updatedAt)) === record.date;
+  const wasWrittenOnDate = getTimestampDate(record.updatedAt) === record.date;
 
   return (
     <View style={styles.caption}>
@@ -56,7 +56,7 @@ function useAccessibilityLabel({ record, scriptureExcerpt, textExcerpt }: FeedIt
     t(`kinds.${kind}`, { color }),
     formatRange(record),
     ...(isJournal ? [record.title] : []),
-    formatShortDate(isJournal ? record.date : toCalendarDate(new Date(record.updatedAt))),
+    formatShortDate(isJournal ? record.date : getTimestampDate(record.updatedAt)),
     excerpt.map(({ text }) => text).join(''),
   ].join(', ');
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { FeedRecord } from '@/data/feed/feed-record';
-import { openPassage } from '@/lib/navigation';
+import { openDevotional, openPassage } from '@/lib/navigation';
 import type { VerseRange } from '@/lib/scripture/reference';
 
 export function openNewNote({ book, chapter, verseStart, verseEnd }: VerseRange): void {
@@ -20,6 +20,6 @@ export function openFeedRecord(record: FeedRecord): void {
     case 'note':
       return openNote(record.id);
     case 'journal':
-      return router.navigate({ pathname: '/devotional/[date]', params: { date: record.date } });
+      return openDevotional(record.date);
   }
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/layout';
-import { toCalendarDate } from '@/lib/dates/calendar-date';
+import { getTimestampDate } from '@/lib/dates/timestamp';
 import type { Timestamp } from '@/lib/dates/timestamp';
 
 import { useShortDateFormatter } from './use-short-date-formatter';
@@ -31,7 +31,7 @@ export function RecordHeading({ kind, title, timestamp }: RecordHeadingProps): R
         {title}
       </Text>
       <Text variant="secondary" color="textSecondary" style={styles.date}>
-        {formatShortDate(toCalendarDate(new Date(timestamp)))}
+        {formatShortDate(getTimestampDate(timestamp))}
       </Text>
     </View>
   );

@@ -84,13 +84,13 @@ export function ActionBar({
               isSelected={isFavorite}
               onPress={handleFavoritePress}
             />
-            {actions.map(({ run, ...action }) => (
+            {actions.map(({ runAction, ...action }) => (
               <ActionButton
                 key={action.icon}
                 {...action}
                 onPress={() => {
                   onClose();
-                  run();
+                  runAction();
                 }}
               />
             ))}

@@ -15,11 +15,11 @@ import { countDaysBetween } from '@/lib/dates/calendar-date';
 import { toTimeOfDay } from '@/lib/dates/time-of-day';
 
 export function HistoryDayCard({ date, items }: HistoryDay): ReactNode {
-  const { t } = useTranslation(['reader', 'common']);
+  const { t } = useTranslation();
   const { formatChapter } = useReferenceFormatter();
   const formatDate = useDateFormatter();
   const ageInDays = countDaysBetween(date, useToday());
-  const recentDayNames = [t('common:calendar.today'), t('history.yesterday')];
+  const recentDayNames = [t('calendar.today'), t('calendar.yesterday')];
 
   return (
     <View style={styles.day}>

@@ -9,6 +9,7 @@ import type { DisplayMode } from '@/data/reading/display-mode';
 import { formatRange } from '@/lib/scripture/format-reference';
 import type { VerseRange } from '@/lib/scripture/reference';
 import type { Script } from '@/lib/scripture/script';
+import type { TranslationChoice } from '@/lib/scripture/translation-choice';
 
 export interface Selection {
   range: VerseRange;
@@ -18,7 +19,7 @@ export interface Selection {
 }
 
 /** Verses that the English text lacks are shared in Chinese in every mode. */
-export function getSharedTexts({ range, rows, mode }: Selection): 'cuv' | 'web' | 'both' {
+export function getSharedTexts({ range, rows, mode }: Selection): TranslationChoice {
   if (mode === 'chinese' || joinEnglishText(selectRangeRows(rows, range)) === '') return 'cuv';
   return mode === 'english' ? 'web' : 'both';
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/icon';
@@ -6,6 +5,7 @@ import { useLocale } from '@/contexts/locale-context';
 import { useServices } from '@/contexts/services-context';
 import { usePlayer } from '@/data/audio/player-hooks';
 import { openNewNote } from '@/features/notes/note-navigation';
+import { openImageCard } from '@/lib/navigation';
 import type { VerseRange } from '@/lib/scripture/reference';
 import { showToast } from '@/lib/toast';
 
@@ -15,7 +15,7 @@ import type { Selection } from './selection-text';
 interface SelectionAction {
   icon: IconName;
   label: string;
-  run: () => void;
+  runAction: () => void;
 }
 
 /** Returns the actions that end the selection, in the order of the action bar. */
@@ -30,11 +30,7 @@ export function useSelectionActions(
   const { range } = selection;
   const { book, chapter } = range;
 
-  const openImageCard = (): void =>
-    router.navigate({
-      pathname: '/image-card',
-      params: { ...range, texts: getSharedTexts(selection) },
-    });
+  const createImage = (): void => openImageCard(range, getSharedTexts(selection));
 
   const shareText = (): void => {
     sharing
@@ -52,11 +48,11 @@ export function useSelectionActions(
   const playChapter = (): void => player.playChapter({ book, chapter });
 
   return [
-    { icon: 'edit-3', label: t('actions.note'), run: () => openNewNote(range) },
-    { icon: 'image', label: t('actions.image'), run: openImageCard },
-    { icon: 'share', label: t('actions.share'), run: shareText },
-    { icon: 'copy', label: t('actions.copy'), run: copyText },
-    { icon: 'book', label: t('actions.study'), run: () => onStudy(range) },
-    { icon: 'headphones', label: t('actions.listen'), run: playChapter },
+    { icon: 'edit-3', label: t('actions.note'), runAction: () => openNewNote(range) },
+    { icon: 'image', label: t('actions.image'), runAction: createImage },
+    { icon: 'share', label: t('actions.share'), runAction: shareText },
+    { icon: 'copy', label: t('actions.copy'), runAction: copyText },
+    { icon: 'book', label: t('actions.study'), runAction: () => onStudy(range) },
+    { icon: 'headphones', label: t('actions.listen'), runAction: playChapter },
   ];
 }

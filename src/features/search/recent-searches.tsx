@@ -10,16 +10,16 @@ import { ScreenScrollView } from '@/components/screen';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/layout';
 import { useRecentSearches, useSaveRecentSearches } from '@/data/search/recent-search-hooks';
-import { showToast } from '@/lib/toast';
+import { showUndoToast } from '@/lib/toast';
 
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }): ReactNode {
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation('search');
   const recentSearches = useRecentSearches();
   const { mutate: saveQueries } = useSaveRecentSearches();
 
   const clearQueries = (queries: string[]): void => {
-    const action = { label: t('common:actions.undo'), onPress: () => saveQueries(queries) };
-    saveQueries([], { onSuccess: () => showToast({ message: t('recent.cleared'), action }) });
+    const restoreQueries = (): void => saveQueries(queries);
+    saveQueries([], { onSuccess: () => showUndoToast(t('recent.cleared'), restoreQueries) });
   };
 
   if (recentSearches.data?.length === 0) {

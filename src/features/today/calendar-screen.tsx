@@ -11,10 +11,10 @@ import { spacing } from '@/constants/layout';
 import { useJournalEntries } from '@/data/journal/journal-hooks';
 import { useToday } from '@/hooks/use-today';
 import { getCalendarMonth, getMonthWeeks } from '@/lib/dates/calendar-month';
+import { openDevotional } from '@/lib/navigation';
 
 import { DayButton } from './day-button';
 import { DayMarkLegend } from './day-marks';
-import { openDevotional } from './devotional-navigation';
 import { MonthDevotionals } from './month-devotionals';
 
 export function CalendarScreen(): ReactNode {

@@ -8,11 +8,11 @@ import type { CalendarDate } from '@/lib/dates/calendar-date';
 
 import { DevotionalLayout } from './devotional-layout';
 import { DevotionalLoader } from './devotional-loader';
-import { useDateParameter } from './devotional-navigation';
 import { DevotionalSections } from './devotional-sections';
 import { EarlierEntries } from './earlier-entries';
 import { JournalEditor } from './journal-editor';
 import { JournalPreview } from './journal-preview';
+import { useDateParameter } from './use-date-parameter';
 import { WeekStrip } from './week-strip';
 
 function setDateParameter(date: CalendarDate): void {

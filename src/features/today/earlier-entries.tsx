@@ -11,8 +11,7 @@ import type { JournalEntry } from '@/data/journal/journal-entry';
 import { useEarlierJournalEntries } from '@/data/journal/journal-hooks';
 import { parseCalendarDate } from '@/lib/dates/calendar-date';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
-
-import { openDevotional } from './devotional-navigation';
+import { openDevotional } from '@/lib/navigation';
 
 /** Links to what was written about the same devotional in earlier years. */
 export function EarlierEntries({ date }: { date: CalendarDate }): ReactNode {

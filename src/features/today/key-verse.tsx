@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import {
   selectRangeRows,
 } from '@/data/english/alignment';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
+import { openImageCard } from '@/lib/navigation';
 import { getMergedRange } from '@/lib/scripture/reference';
 
 import type { DatedDevotional } from './devotional-loader';
@@ -30,11 +30,6 @@ export function KeyVerse({ devotional }: { devotional: DatedDevotional }): React
   const rows = selectRangeRows(verses, range);
   const text = isEnglishShown ? createEnglishQuotation(rows) : createChineseQuotation(rows);
 
-  const openImageCard = (): void => {
-    const texts = isEnglishShown ? 'web' : 'cuv';
-    router.navigate({ pathname: '/image-card', params: { ...range, texts } });
-  };
-
   return (
     <>
       <ReadingText
@@ -45,7 +40,7 @@ export function KeyVerse({ devotional }: { devotional: DatedDevotional }): React
       </ReadingText>
       <Touchable
         aria-label={t('hero.share', { reference: formatRange(range) })}
-        onPress={openImageCard}
+        onPress={() => openImageCard(range, isEnglishShown ? 'web' : 'cuv')}
         style={styles.reference}
       >
         <Text variant="control" style={styles.referenceLabel}>

@@ -21,10 +21,10 @@ import { showToast } from '@/lib/toast';
 
 import { DevotionalLoader } from './devotional-loader';
 import type { DatedDevotional } from './devotional-loader';
-import { useDateParameter } from './devotional-navigation';
 import { MeditationContent } from './meditation-content';
 import { MeditationLayout } from './meditation-layout';
 import { buildMeditationPages } from './meditation-pages';
+import { useDateParameter } from './use-date-parameter';
 
 function GuidedMeditation({ devotional }: { devotional: DatedDevotional }): ReactNode {
   const { t } = useTranslation('today');

@@ -17,8 +17,7 @@ import { parseCalendarDate } from '@/lib/dates/calendar-date';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { getFirstDate } from '@/lib/dates/calendar-month';
 import type { CalendarMonth } from '@/lib/dates/calendar-month';
-
-import { openDevotional } from './devotional-navigation';
+import { openDevotional } from '@/lib/navigation';
 
 interface MonthDevotionalsProps {
   month: CalendarMonth;

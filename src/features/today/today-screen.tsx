@@ -6,10 +6,10 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useSettings } from '@/data/settings/settings-hooks';
 import { DuePlans } from '@/features/plans/due-plans';
 import { SuggestionCard } from '@/features/suggestions/suggestion-card';
+import { openDevotional } from '@/lib/navigation';
 
 import { DevotionalLayout } from './devotional-layout';
 import { DevotionalLoader } from './devotional-loader';
-import { openDevotional } from './devotional-navigation';
 import { DevotionalSections } from './devotional-sections';
 import { EarlierEntries } from './earlier-entries';
 import { JournalEditor } from './journal-editor';

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { calendarDateSchema } from '@/lib/dates/calendar-date';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
@@ -6,8 +6,4 @@ import type { CalendarDate } from '@/lib/dates/calendar-date';
 /** Returns the route's `date` parameter, or undefined if it is not a valid date. */
 export function useDateParameter(): CalendarDate | undefined {
   return calendarDateSchema.safeParse(useLocalSearchParams().date).data;
-}
-
-export function openDevotional(date: CalendarDate): void {
-  router.navigate({ pathname: '/devotional/[date]', params: { date } });
 }
