@@ -2,9 +2,9 @@ import type { Favorite, Highlight, Note } from '@/data/annotations/annotation';
 import type { HistoryItem } from '@/data/history/history-item';
 import type { JournalEntry } from '@/data/journal/journal-entry';
 import type { Plan, PlanDay } from '@/data/plans/plan';
-import { writePlanWithDays } from '@/data/plans/plan-mutations';
+import { writePlanWithDays } from '@/data/plans/plan-write-queries';
 import type { PrayerItem } from '@/data/prayers/prayer-item';
-import { saveStoredValues } from '@/data/settings/stored-values';
+import { saveStoredValues } from '@/data/settings/settings-queries';
 import type { Database } from '@/lib/database/database';
 import { upsertRecords } from '@/lib/database/records-database';
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { getStoredValues, saveStoredValues } from '@/data/settings/stored-values';
+import { getStoredValues, saveStoredValues } from '@/data/settings/settings-queries';
 
 import { transferDurationMs } from '../fakes/fake-transfer';
 import { countEnglishRows, installSampleEnglish } from '../support/english-text';

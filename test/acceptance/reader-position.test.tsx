@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { ScrollView } from 'react-native';
 
 import { loadReadingState } from '@/data/reading/reading-store';
-import { getStoredValues, saveStoredValues } from '@/data/settings/stored-values';
+import { getStoredValues, saveStoredValues } from '@/data/settings/settings-queries';
 
 import { getChapterHeading, scrollToVerse } from '../support/reader';
 import { advanceTime, pressControl, relaunchApp, renderApp } from '../support/render-app';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { retryDelayMs, saveDelayMs } from '@/data/autosave/draft-store';
-import { getStoredValues } from '@/data/settings/stored-values';
+import { getStoredValues } from '@/data/settings/settings-queries';
 
 import { createBackupText, sampleRecords } from '../support/backup-fixtures';
 import { chooseBackupFile } from '../support/backup-screen';

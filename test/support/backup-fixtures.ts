@@ -4,7 +4,7 @@ import { getAllRecords } from '@/data/backup/backup-queries';
 import { applyImport, previewImport } from '@/data/backup/import-backup';
 import { getConflictKey, getOfferedResolutions } from '@/data/backup/merge/conflict';
 import { parseBackup } from '@/data/backup/parse-backup';
-import { saveStoredValues } from '@/data/settings/stored-values';
+import { saveStoredValues } from '@/data/settings/settings-queries';
 import { upsertRecords } from '@/lib/database/records-database';
 
 import versionOneBackup from '../cases/backup-v1.json';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Plan, PlanSegment, PlanWithDays } from '@/data/plans/plan';
-import { writePlanWithDays } from '@/data/plans/plan-mutations';
 import { applyReadFlags } from '@/data/plans/plan-progress';
 import { buildPlanDays } from '@/data/plans/plan-schedule';
 import { planTemplates } from '@/data/plans/plan-templates';
+import { writePlanWithDays } from '@/data/plans/plan-write-queries';
 import type { SqlExecutor } from '@/lib/database/database';
 
 type ReferenceTuple = [book: number, chapter: number, verse: number];

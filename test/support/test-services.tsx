@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { View } from 'react-native';
 
-import { saveStoredValues } from '@/data/settings/stored-values';
+import { saveStoredValues } from '@/data/settings/settings-queries';
 import { createDatabase } from '@/lib/database/database';
 
 import { injectStorageFailures } from '../../dev/failing-connection';

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/shallow';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { showWriteFailure } from '@/data/query/query-client';
-import { getStoredValues, saveStoredValues } from '@/data/settings/stored-values';
+import { getStoredValues, saveStoredValues } from '@/data/settings/settings-queries';
 import type { SqlExecutor } from '@/lib/database/database';
 
 import { storedPlayerStateSchema } from './player-state';

@@ -6,7 +6,7 @@ import type { JournalRow } from '@/data/journal/journal-entry';
 import { parsePlanDayRow, parsePlanRow } from '@/data/plans/plan';
 import type { PlanDayRow, PlanRow } from '@/data/plans/plan';
 import type { PrayerItem } from '@/data/prayers/prayer-item';
-import { getStoredValues } from '@/data/settings/stored-values';
+import { getStoredValues } from '@/data/settings/settings-queries';
 import type { SqlExecutor } from '@/lib/database/database';
 import type { RecordTable } from '@/lib/database/records-database';
 
@@ -29,4 +29,12 @@ export async function getAllRecords(transaction: SqlExecutor): Promise<BackupRec
     history: await getRows<HistoryItem>('history'),
     settings: backupSettingsSchema.parse(await getStoredValues(transaction)),
   };
+}
+
+export function getJournalInDateOrder(database: SqlExecutor): Promise<JournalRow[]> {
+  return database.getAll('SELECT * FROM journal ORDER BY date');
+}
+
+export function getNotesInCanonicalOrder(database: SqlExecutor): Promise<Note[]> {
+  return database.getAll('SELECT * FROM notes ORDER BY book, chapter, verseStart, updatedAt');
 }

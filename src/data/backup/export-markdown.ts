@@ -1,16 +1,17 @@
-import type { Note } from '@/data/annotations/annotation';
 import { getDevotionalSummaries } from '@/data/devotionals/devotional-queries';
-import type { JournalRow } from '@/data/journal/journal-entry';
 import { joinVerseText } from '@/data/scripture/verse';
 import { getVersesByRange } from '@/data/scripture/verse-queries';
 import { i18n } from '@/i18n/i18n';
 import type { Language } from '@/i18n/languages';
 import { createReferenceFormatter } from '@/i18n/reference-formatter';
+import { isBlankText } from '@/lib/blank-text';
 import type { SqlExecutor } from '@/lib/database/database';
 import { formatCalendarDate } from '@/lib/dates/format-date';
 import { getTimestampDate } from '@/lib/dates/timestamp';
 import type { VerseRange } from '@/lib/scripture/reference';
 import type { Script } from '@/lib/scripture/script';
+
+import { getJournalInDateOrder, getNotesInCanonicalOrder } from './backup-queries';
 
 interface MarkdownSource {
   recordsDatabase: SqlExecutor;
@@ -39,9 +40,7 @@ export function escapeMarkdown(text: string): string {
 
 async function getJournalEntries(source: MarkdownSource): Promise<MarkdownEntry[]> {
   const devotionals = await getDevotionalSummaries(source.scriptureDatabase, source.language);
-  const rows = await source.recordsDatabase.getAll<JournalRow>(
-    'SELECT * FROM journal ORDER BY date'
-  );
+  const rows = await getJournalInDateOrder(source.recordsDatabase);
   return rows.map(({ day, date, text }) => {
     const devotional = devotionals.get(day);
     if (!devotional) throw new Error(`no devotional has day ${day}`);
@@ -56,9 +55,7 @@ async function getNoteEntries({
   script,
 }: MarkdownSource): Promise<MarkdownEntry[]> {
   const { formatRange } = createReferenceFormatter(language, script);
-  const notes = await recordsDatabase.getAll<Note>(
-    'SELECT * FROM notes ORDER BY book, chapter, verseStart, updatedAt'
-  );
+  const notes = await getNotesInCanonicalOrder(recordsDatabase);
   return notes.map((note) => {
     const date = formatCalendarDate(getTimestampDate(note.updatedAt), 'full', language);
     return { heading: `${formatRange(note)} · ${date}`, range: note, text: note.text };
@@ -70,7 +67,7 @@ async function createSection(
   title: string,
   allEntries: MarkdownEntry[]
 ): Promise<string[]> {
-  const entries = allEntries.filter(({ text }) => text.trim() !== '');
+  const entries = allEntries.filter(({ text }) => !isBlankText(text));
   if (entries.length === 0) return [];
 
   const { formatRange } = createReferenceFormatter(language, script);

@@ -1,7 +1,7 @@
 import { deleteAnnotations } from '@/data/annotations/annotation-queries';
 import { clearHistory } from '@/data/history/history-queries';
-import { writePlanWithDays } from '@/data/plans/plan-mutations';
-import { saveStoredValues } from '@/data/settings/stored-values';
+import { writePlanWithDays } from '@/data/plans/plan-write-queries';
+import { saveStoredValues } from '@/data/settings/settings-queries';
 import { userRecordTables } from '@/data/storage/storage-queries';
 import type { Database, SqlExecutor } from '@/lib/database/database';
 import { upsertRecords } from '@/lib/database/records-database';

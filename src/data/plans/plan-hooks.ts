@@ -9,9 +9,15 @@ import type { VerseRange } from '@/lib/scripture/reference';
 
 import { formatPassages } from './format-passages';
 import type { Plan, PlanDay, PlanPosition, PlanWithDays } from './plan';
-import { deletePlan, reschedulePlan, savePlan, setPlanStatus, setReadFlag } from './plan-mutations';
 import { getPlanDay, getPlanSummaries, getPlanWithDays } from './plan-queries';
 import type { PlanSummary } from './plan-queries';
+import {
+  deletePlan,
+  reschedulePlan,
+  savePlan,
+  setPlanStatus,
+  setReadFlag,
+} from './plan-write-queries';
 
 type PlanMutation<Variables> = UseMutationResult<void, Error, Variables>;
 

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { useServices } from '@/contexts/services-context';
 import { showWriteFailure } from '@/data/query/query-client';
-import { getStoredValues, saveStoredValues } from '@/data/settings/stored-values';
+import { getStoredValues, saveStoredValues } from '@/data/settings/settings-queries';
 import type { SqlExecutor } from '@/lib/database/database';
 import { getVerseId } from '@/lib/scripture/verse-id';
 

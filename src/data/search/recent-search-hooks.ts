@@ -2,7 +2,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { createRecordsKey, useRecordsMutation, useRecordsQuery } from '@/data/query/record-hooks';
 
-import { addRecentSearch, getRecentSearches, saveRecentSearches } from './recent-searches';
+import { addRecentSearch, getRecentSearches, saveRecentSearches } from './recent-search-queries';
 
 export function useRecentSearches(): UseQueryResult<string[]> {
   return useRecordsQuery(createRecordsKey(['settings'], 'recentSearches'), getRecentSearches);

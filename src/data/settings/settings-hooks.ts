@@ -7,7 +7,7 @@ import type { SqlExecutor } from '@/lib/database/database';
 
 import { parseSettings } from './settings';
 import type { Settings } from './settings';
-import { getStoredValues, saveStoredValues } from './stored-values';
+import { getStoredValues, saveStoredValues } from './settings-queries';
 
 export function createSettingsQuery(database: SqlExecutor): {
   queryKey: QueryKey;

@@ -1,5 +1,5 @@
 import { openRecordsDatabase } from '../../../test/support/records-database';
-import { addRecentSearch, getRecentSearches } from './recent-searches';
+import { addRecentSearch, getRecentSearches } from './recent-search-queries';
 
 async function addSearches(queries) {
   const database = await openRecordsDatabase();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getStoredValues, saveStoredValues } from '@/data/settings/stored-values';
+import { getStoredValues, saveStoredValues } from '@/data/settings/settings-queries';
 import type { SqlExecutor } from '@/lib/database/database';
 
 const maxRecentSearches = 10;
