@@ -2,7 +2,7 @@ import type { Favorite, Highlight, HighlightColor, Note } from '@/data/annotatio
 import { getDevotionalDay } from '@/data/devotionals/devotional-day';
 import type { HistoryItem } from '@/data/history/history-item';
 import type { JournalEntry } from '@/data/journal/journal-entry';
-import type { Plan } from '@/data/plans/plan';
+import type { Plan, PlanWithDays } from '@/data/plans/plan';
 import { applyReadFlags } from '@/data/plans/plan-progress';
 import { buildPlanDays } from '@/data/plans/plan-schedule';
 import { planTemplates } from '@/data/plans/plan-templates';
@@ -13,8 +13,6 @@ import type { CalendarDate } from '@/lib/dates/calendar-date';
 import { combineDateAndTime } from '@/lib/dates/time-of-day';
 import type { Timestamp } from '@/lib/dates/timestamp';
 import type { VerseRange } from '@/lib/scripture/reference';
-
-import type { SampleRecords } from './sample-records';
 
 /** Creates records that are `ageDays` older than `today`. */
 export class RecordFactory {
@@ -66,7 +64,7 @@ export class RecordFactory {
     ageDays: number,
     templateId: keyof typeof planTemplates,
     readDayCount: number
-  ): SampleRecords['plans'][number] {
+  ): PlanWithDays {
     const { segments, days } = planTemplates[templateId];
     const plan: Plan = {
       id: this.createId(),

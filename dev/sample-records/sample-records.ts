@@ -1,7 +1,7 @@
 import type { Favorite, Highlight, Note } from '@/data/annotations/annotation';
 import type { HistoryItem } from '@/data/history/history-item';
 import type { JournalEntry } from '@/data/journal/journal-entry';
-import type { Plan, PlanDay } from '@/data/plans/plan';
+import type { PlanWithDays } from '@/data/plans/plan';
 import { writePlanWithDays } from '@/data/plans/plan-write-queries';
 import type { PrayerItem } from '@/data/prayers/prayer-item';
 import { saveStoredValues } from '@/data/settings/settings-queries';
@@ -13,7 +13,7 @@ export interface SampleRecords {
   highlights: Highlight[];
   favorites: Favorite[];
   notes: Note[];
-  plans: { plan: Plan; days: PlanDay[] }[];
+  plans: PlanWithDays[];
   prayers: PrayerItem[];
   history: HistoryItem[];
 }

@@ -5,7 +5,7 @@ test('prayer list and editor @main', async ({ page, t, captureScreen }) => {
   await openApp(page, '/prayers', { sampleRecords: 'typical' });
   await captureScreen('prayer-list');
 
-  await page.getByRole('radio', { name: t('prayer:statuses.answered') }).click();
+  await page.getByRole('radio', { name: t('prayers:statuses.answered') }).click();
   await captureScreen('prayer-answered');
 
   await page.getByRole('button', { name: '工作的去向' }).click();

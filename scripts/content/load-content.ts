@@ -22,23 +22,23 @@ type TextConverter = (text: string, quotedPassage?: VerseRange) => string;
 
 function convertDevotionalText(
   text: DevotionalText,
-  convert: (text: string) => string
+  convertText: (text: string) => string
 ): DevotionalText {
   return {
-    title: convert(text.title),
-    reflection: convert(text.reflection),
-    questions: text.questions.map(convert),
-    prayer: convert(text.prayer),
-    practice: convert(text.practice),
+    title: convertText(text.title),
+    reflection: convertText(text.reflection),
+    questions: text.questions.map(convertText),
+    prayer: convertText(text.prayer),
+    practice: convertText(text.practice),
   };
 }
 
 function localizeContent(
   files: ContentFiles,
   sourceLanguage: keyof BilingualText,
-  convert: TextConverter = (text) => text
+  convertText: TextConverter = (text) => text
 ): LocalizedContent {
-  const localizeText = (text: BilingualText): string => convert(text[sourceLanguage]);
+  const localizeText = (text: BilingualText): string => convertText(text[sourceLanguage]);
 
   return {
     devotionals: files.months.flatMap(({ theme, days }) =>
@@ -47,7 +47,7 @@ function localizeContent(
         passage,
         keyVerse,
         theme: localizeText(theme),
-        ...convertDevotionalText(texts[sourceLanguage], (text) => convert(text, passage)),
+        ...convertDevotionalText(texts[sourceLanguage], (text) => convertText(text, passage)),
       }))
     ),
     topicGroups: files.topicGroups.map((group) => ({

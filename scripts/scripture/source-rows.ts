@@ -22,7 +22,7 @@ export function parseSourceRows(files: Record<Script, Buffer>): SourceRow[] {
   const traditionalRows = parseSourceFile(files.traditional);
   return parseSourceFile(files.simplified).map(({ text, ...reference }, index) => {
     const traditionalRow = traditionalRows[index];
-    if (!traditionalRow) throw new Error(`The traditional source has no row at index ${index}`);
+    if (!traditionalRow) throw new Error(`the traditional source has no row at index ${index}`);
     return { ...reference, simplified: text, traditional: traditionalRow.text };
   });
 }

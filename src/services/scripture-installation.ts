@@ -27,7 +27,7 @@ async function runWithDatabase<Result>(
 }
 
 /** SQLite rejects any query on a file that is shorter than its header declares. */
-function isIntact(files: DatabaseFiles, name: string): Promise<boolean> {
+function isDatabaseIntact(files: DatabaseFiles, name: string): Promise<boolean> {
   return runWithDatabase(files, name, (database) =>
     database.getFirst('SELECT id FROM translations').then(Boolean, () => false)
   );
@@ -56,7 +56,8 @@ async function installIfNeeded(
   const installed = await registry.getFirst<{ name: string }>(
     'SELECT name FROM files WHERE is_installed'
   );
-  const intactName = installed && (await isIntact(files, installed.name)) ? installed.name : null;
+  const intactName =
+    installed && (await isDatabaseIntact(files, installed.name)) ? installed.name : null;
   if (intactName === name) return;
 
   await registry.run('INSERT OR REPLACE INTO files VALUES (?, FALSE)', [name]);

@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MiniPlayer } from '@/components/mini-player';
+import { MiniPlayer } from '@/components/player/mini-player';
 import { useTheme } from '@/contexts/theme-context';
 
 import { TabBar, tabs } from './tab-bar';

@@ -8,7 +8,7 @@ import { advanceTime, pressControl, setAppState } from '../support/render-app';
 
 const verseText = '耶和华是我的牧者，\n我必不致缺乏。';
 
-function openDeckOf(...favorites) {
+function renderDeck(...favorites) {
   return renderWithRecords('/memory', { favorites });
 }
 
@@ -19,13 +19,13 @@ async function flipAndGrade(gradeLabel) {
 }
 
 test('without favourites, the screen explains where cards come from', async () => {
-  await openDeckOf();
+  await renderDeck();
 
   expect(screen.getByText(/收藏一节经文/)).toBeVisible();
 });
 
 test('the front shows the reference, and a flip shows the text', async () => {
-  await openDeckOf(createFavorite('Psalm 23:1'));
+  await renderDeck(createFavorite('Psalm 23:1'));
   expect(screen.getByText('诗篇 23:1')).toBeVisible();
   expect(screen.queryByText(verseText)).toBeNull();
 
@@ -35,7 +35,7 @@ test('the front shows the reference, and a flip shows the text', async () => {
 });
 
 test('Hint shows the first character of each clause', async () => {
-  await openDeckOf(createFavorite('Psalm 23:1'));
+  await renderDeck(createFavorite('Psalm 23:1'));
 
   await pressControl('提示');
 
@@ -43,7 +43,7 @@ test('Hint shows the first character of each clause', async () => {
 });
 
 test('the second tap of a double tap on Flip does not grade the card', async () => {
-  await openDeckOf(createFavorite('Psalm 23:1'));
+  await renderDeck(createFavorite('Psalm 23:1'));
   await pressControl('翻面');
 
   await pressControl('记住了');
@@ -52,7 +52,7 @@ test('the second tap of a double tap on Flip does not grade the card', async () 
 });
 
 test('grading advances to the front of the next card', async () => {
-  await openDeckOf(createFavorite('Psalm 23:1'), createFavorite('John 3:16'));
+  await renderDeck(createFavorite('Psalm 23:1'), createFavorite('John 3:16'));
 
   await flipAndGrade('记住了');
 
@@ -66,7 +66,7 @@ test.each([
   ['再练练', '下次温习：1月9日（明天）'],
   ['记住了', '下次温习：1月10日（2 天后）'],
 ])('grading the last card %s finishes with %s', async (gradeLabel, expectedMessage) => {
-  await openDeckOf(createFavorite('Psalm 23:1'));
+  await renderDeck(createFavorite('Psalm 23:1'));
 
   await flipAndGrade(gradeLabel);
 
@@ -74,7 +74,7 @@ test.each([
 });
 
 test('a grade that cannot be saved is reported and does not count', async () => {
-  const services = await openDeckOf(createFavorite('Psalm 23:1'));
+  const services = await renderDeck(createFavorite('Psalm 23:1'));
   services.storage.condition = 'failingWrites';
 
   await flipAndGrade('记住了');
@@ -84,7 +84,7 @@ test('a grade that cannot be saved is reported and does not count', async () => 
 });
 
 test('a card becomes due on return to the app on its date', async () => {
-  await openDeckOf(createFavorite('Psalm 23:1', { nextReview: '2027-01-09' }));
+  await renderDeck(createFavorite('Psalm 23:1', { nextReview: '2027-01-09' }));
   jest.setSystemTime(new Date(2027, 0, 9, 7));
 
   await setAppState('active');
@@ -96,7 +96,7 @@ test.each([
   [true, '还没有要背诵的经文'],
   [false, '今天还有 1 张'],
 ])('the deck screen toggles a memory flag that is %s', async (memory, expectedText) => {
-  await openDeckOf(createFavorite('Psalm 23:1', { memory }));
+  await renderDeck(createFavorite('Psalm 23:1', { memory }));
   await pressControl('选择背诵的经文');
 
   await pressControl(/诗篇 23:1/, 'checkbox');

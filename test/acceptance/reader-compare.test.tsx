@@ -7,7 +7,7 @@ import { getVerseRow, pressVerses } from '../support/reader';
 import { pressControl, pressElement, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
-async function openWithEnglish(storedValues = {}, [book, chapter] = [19, 23]) {
+async function openReaderWithEnglish(storedValues = {}, [book, chapter] = [19, 23]) {
   const services = await createTestServices(storedValues);
   await installSampleEnglish(services.scriptureDatabase, readEnglishChapters([[book, chapter]]));
   await renderApp(services, `/bible?book=${book}&chapter=${chapter}`);
@@ -37,7 +37,7 @@ test.each([
   ['逐节对照', /^2他使我躺卧.*水边。He makes me/],
   ['整章并排', /^2他使我躺卧.*水边。He makes me/],
 ])('%s shows its texts', async (option, expectedText) => {
-  await openWithEnglish();
+  await openReaderWithEnglish();
   await pressControl('中英对照');
 
   await pressControl(new RegExp(option), 'radio');
@@ -51,7 +51,7 @@ test.each([
 ])(
   'at font size %i on a phone, chapter mode is described as %s',
   async (fontSize, expectedText) => {
-    await openWithEnglish({ fontSize });
+    await openReaderWithEnglish({ fontSize });
 
     await pressControl('中英对照');
 
@@ -60,7 +60,7 @@ test.each([
 );
 
 test('the English text takes a highlight when it is shown alone', async () => {
-  await openWithEnglish({ translationShown: 'web' });
+  await openReaderWithEnglish({ translationShown: 'web' });
   await pressVerses(2);
 
   await pressControl('绿色', 'radio');
@@ -70,7 +70,7 @@ test('the English text takes a highlight when it is shown alone', async () => {
 });
 
 test('Copy uses both texts in verse mode', async () => {
-  const services = await openWithEnglish({ compareMode: 'verse' });
+  const services = await openReaderWithEnglish({ compareMode: 'verse' });
   await pressVerses(2);
 
   await pressControl('复制');
@@ -82,7 +82,7 @@ test('Copy uses both texts in verse mode', async () => {
 });
 
 test('the image card receives the texts shown', async () => {
-  await openWithEnglish({ translationShown: 'web' });
+  await openReaderWithEnglish({ translationShown: 'web' });
   await pressVerses(2, 3);
 
   await pressControl('图片');
@@ -93,7 +93,7 @@ test('the image card receives the texts shown', async () => {
 });
 
 test('John 7:53 has a row of its own, which cannot be selected', async () => {
-  await openWithEnglish({ compareMode: 'verse' }, [43, 7]);
+  await openReaderWithEnglish({ compareMode: 'verse' }, [43, 7]);
 
   await pressElement(screen.getByText(/^Everyone went to his own house/));
 
@@ -102,7 +102,7 @@ test('John 7:53 has a row of its own, which cannot be selected', async () => {
 });
 
 test('John 7 ends at verse 52 when the English text is turned off', async () => {
-  await openWithEnglish({ compareMode: 'verse' }, [43, 7]);
+  await openReaderWithEnglish({ compareMode: 'verse' }, [43, 7]);
   await pressControl('中英对照');
 
   await pressControl(/只看中文/, 'radio');
@@ -112,7 +112,7 @@ test('John 7 ends at verse 52 when the English text is turned off', async () => 
 });
 
 test('a verse that the English text lacks says so', async () => {
-  await openWithEnglish({ translationShown: 'web' }, [44, 8]);
+  await openReaderWithEnglish({ translationShown: 'web' }, [44, 8]);
 
   expect(getVerseRow(37)).toHaveTextContent(/英文译本没有单列这一节/);
 });

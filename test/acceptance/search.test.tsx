@@ -8,7 +8,7 @@ import { createTestServices } from '../support/test-services';
 
 const fieldLabel = '搜索经文或出处';
 
-async function searchFor(query, storedValues = {}) {
+async function renderSearch(query, storedValues = {}) {
   const services = await createTestServices(storedValues);
   await renderApp(services, '/search');
   await typeText(fieldLabel, query);
@@ -16,7 +16,7 @@ async function searchFor(query, storedValues = {}) {
 }
 
 test('a simplified query marks its hit in the traditional text', async () => {
-  await searchFor('神爱世人', { script: 'traditional' });
+  await renderSearch('神爱世人', { script: 'traditional' });
 
   expect(screen.getByText('神愛世人')).toHaveStyle({
     backgroundColor: palettes.light.primaryContainer,
@@ -30,7 +30,7 @@ test('a link opens the results of its query', async () => {
 });
 
 test('a testament filter shows its count and narrows the results', async () => {
-  await searchFor('爱');
+  await renderSearch('爱');
 
   await pressControl('旧约 1', 'radio');
 
@@ -39,7 +39,7 @@ test('a testament filter shows its count and narrows the results', async () => {
 });
 
 test('the book filter narrows the results to one book', async () => {
-  await searchFor('爱');
+  await renderSearch('爱');
 
   await pressControl('书卷');
   await pressControl(/罗马书/, 'radio');
@@ -49,7 +49,7 @@ test('the book filter narrows the results to one book', async () => {
 });
 
 test('a filter without matches offers the whole Bible', async () => {
-  await searchFor('好牧人');
+  await renderSearch('好牧人');
   await pressControl('旧约 0', 'radio');
 
   await pressControl('搜索整本圣经');
@@ -58,7 +58,7 @@ test('a filter without matches offers the whole Bible', async () => {
 });
 
 test('the end of the list loads the next 50 results', async () => {
-  await searchFor('示例');
+  await renderSearch('示例');
 
   fireEvent(screen.getByTestId('search-results'), 'endReached');
   await advanceTime();
@@ -67,7 +67,7 @@ test('the end of the list loads the next 50 results', async () => {
 });
 
 test('a reference offers a row with its text that opens it', async () => {
-  await searchFor('John 3:16');
+  await renderSearch('John 3:16');
 
   await pressControl(/神爱世人/);
 
@@ -75,7 +75,7 @@ test('a reference offers a row with its text that opens it', async () => {
 });
 
 test.each(['爱ren', 'ai'])('the pinyin in "%s" adds a hint and keeps the results', async (text) => {
-  await searchFor('爱');
+  await renderSearch('爱');
 
   await typeText(fieldLabel, text);
 
@@ -89,13 +89,13 @@ test.each([
   ['a reference out of range', '约22:1', '约翰福音只有 21 章'],
   ['an overlong query', '爱'.repeat(201), '搜索内容最多 200 个字'],
 ])('%s is explained', async (_, query, expectedMessage) => {
-  await searchFor(query);
+  await renderSearch(query);
 
   expect(screen.getByText(expectedMessage)).toBeVisible();
 });
 
 test('a submitted query can be repeated after a relaunch', async () => {
-  const services = await searchFor('好牧人');
+  const services = await renderSearch('好牧人');
   fireEvent(screen.getByLabelText(fieldLabel), 'submitEditing');
   await advanceTime();
   await relaunchApp(services, '/search');

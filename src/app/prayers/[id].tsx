@@ -1,1 +1,1 @@
-export { EditPrayerScreen as default } from '@/features/prayer/prayer-editor-screens';
+export { EditPrayerScreen as default } from '@/features/prayers/edit-prayer-screen';

@@ -1,1 +1,1 @@
-export { PrayersScreen as default } from '@/features/prayer/prayers-screen';
+export { PrayersScreen as default } from '@/features/prayers/prayers-screen';

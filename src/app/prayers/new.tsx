@@ -1,1 +1,1 @@
-export { NewPrayerScreen as default } from '@/features/prayer/prayer-editor-screens';
+export { NewPrayerScreen as default } from '@/features/prayers/new-prayer-screen';

@@ -24,14 +24,14 @@ export interface SelectionProps {
 interface ChapterPanelProps extends SelectionProps {
   book: number;
   width: number;
-  asksForVerse: boolean;
+  isVerseRequested: boolean;
 }
 
-/** The chapters of `book` and then, if `asksForVerse`, the verses of the chosen chapter. */
+/** The chapters of `book` and then, if `isVerseRequested`, the verses of the chosen chapter. */
 export function ChapterPanel({
   book,
   width,
-  asksForVerse,
+  isVerseRequested,
   currentChapter,
   onSelect,
   onSelectBook,
@@ -40,7 +40,7 @@ export function ChapterPanel({
   const { formatChapter } = useReferenceFormatter();
   const [chapter, setChapter] = useState<number | null>(null);
 
-  if (asksForVerse && chapter !== null) {
+  if (isVerseRequested && chapter !== null) {
     return (
       <>
         <Button
@@ -80,7 +80,7 @@ export function ChapterPanel({
         width={width}
         currentNumber={currentChapter?.book === book ? currentChapter.chapter : undefined}
         getLabel={(number) => t(book === psalmsBook ? 'psalm' : 'chapter', { number })}
-        onSelect={asksForVerse ? setChapter : selectChapter}
+        onSelect={isVerseRequested ? setChapter : selectChapter}
       />
     </>
   );

@@ -97,7 +97,7 @@ function PickerContent({ layout, mode, ...selectionProps }: ReferencePickerProps
             {...selectionProps}
             book={book}
             width={width}
-            asksForVerse={mode === 'verse' || isVerseRequested}
+            isVerseRequested={mode === 'verse' || isVerseRequested}
           />
         )}
       />

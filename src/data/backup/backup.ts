@@ -17,7 +17,7 @@ export const backupVersion = 1;
 
 export const maxBackupBytes = 100_000_000;
 
-/** The omitted settings describe one installation, so they do not travel. */
+/** The omitted settings describe one installation, so they are not exported. */
 export const backupSettingsSchema = settingsSchema
   .omit({ hasCompletedOnboarding: true, lastExportedAt: true })
   .extend(readingStateSchema.shape)

@@ -3,7 +3,7 @@ import { exportBackup } from './export-backup';
 
 const exportedAt = '2027-01-08T00:00:00.000Z';
 
-test('the reading settings and status travel, and installation state does not', async () => {
+test('export includes the reading settings and status but no installation state', async () => {
   const userStatus = { value: 'busy', setAt: exportedAt };
   const database = await createDatabaseWithRecords({
     settings: {

@@ -27,7 +27,7 @@ export async function getDevotional(
      FROM devotionals WHERE language = ? AND day = ?`,
     [language, day]
   );
-  if (!row) throw new Error(`No devotional exists for language ${language} and day ${day}`);
+  if (!row) throw new Error(`no devotional exists for language ${language} and day ${day}`);
 
   const { book, chapter, verseStart, verseEnd, questions, ...fields } = row;
   return {

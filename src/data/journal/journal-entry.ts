@@ -10,6 +10,7 @@ export const journalEntrySchema = z.object({
   day: z.int().min(1).max(365),
   date: calendarDateSchema,
   text: z.string(),
+  /** The backup format fixes this spelling. Every other identifier uses `favorite`. */
   favourite: z.boolean(),
   /** When the guided meditation of `date` was finished. */
   completedAt: timestampSchema.nullable().default(null),

@@ -5,14 +5,14 @@ import { getReviewState } from './memory-queries';
 
 const scriptureDatabase = openStandInDatabase();
 
-async function getStateOf(favorites) {
+async function loadReviewState(favorites) {
   const recordsDatabase = await openRecordsDatabase();
   await insertRecords(recordsDatabase, { favorites });
   return getReviewState({ recordsDatabase, scriptureDatabase }, 'simplified', today);
 }
 
 test('the longest overdue card is reviewed first', async () => {
-  const state = await getStateOf([
+  const state = await loadReviewState([
     createFavorite('Genesis 1:1'),
     createFavorite('Psalm 23:1', { nextReview: '2027-01-02' }),
   ]);
@@ -21,7 +21,7 @@ test('the longest overdue card is reviewed first', async () => {
 });
 
 test('the due count excludes later cards and favourites outside the deck', async () => {
-  const state = await getStateOf([
+  const state = await loadReviewState([
     createFavorite('Psalm 23:1'),
     createFavorite('Psalm 23:2', { nextReview: '2027-01-09' }),
     createFavorite('Psalm 23:3', { memory: false }),
@@ -31,7 +31,7 @@ test('the due count excludes later cards and favourites outside the deck', async
 });
 
 test('with no card due, the state has the earliest review date in the deck', async () => {
-  const state = await getStateOf([
+  const state = await loadReviewState([
     createFavorite('Psalm 23:1', { nextReview: '2027-01-20' }),
     createFavorite('Psalm 23:2', { nextReview: '2027-01-12' }),
     createFavorite('Psalm 23:3', { nextReview: '2027-01-09', memory: false }),
@@ -44,5 +44,5 @@ test.each([
   ['noFavorites', []],
   ['emptyDeck', [createFavorite('Psalm 23:1', { memory: false })]],
 ])('a deck without cards has the status %s', async (status, favorites) => {
-  expect(await getStateOf(favorites)).toEqual({ status });
+  expect(await loadReviewState(favorites)).toEqual({ status });
 });

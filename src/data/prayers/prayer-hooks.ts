@@ -31,7 +31,7 @@ export function useDeletePrayer(): UndoableMutation<PrayerItem> {
   return useUndoableMutation(['prayers'], async (transaction, prayer) => {
     await deletePrayer(transaction, prayer.id);
     return {
-      message: i18n.t('prayer:deleted'),
+      message: i18n.t('prayers:deleted'),
       undoWrite: (undoTransaction) => savePrayer(undoTransaction, prayer),
     };
   });

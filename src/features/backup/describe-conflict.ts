@@ -54,7 +54,7 @@ function describeFavorite({ memory, memoryBox }: Favorite): VersionDescription {
 
 function describePrayer({ title, detail, status, answeredAt }: PrayerItem): VersionDescription {
   const answeredDate = answeredAt && getTimestampDate(answeredAt);
-  return { text: joinLines(title, detail, i18n.t(`prayer:statuses.${status}`), answeredDate) };
+  return { text: joinLines(title, detail, i18n.t(`prayers:statuses.${status}`), answeredDate) };
 }
 
 function describePlan({ plan, days }: PlanWithDays): VersionDescription {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
-import { MiniPlayer } from '@/components/mini-player';
+import { MiniPlayer } from '@/components/player/mini-player';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { allAudioTargets, createBookTargets } from '@/data/downloads/download';

@@ -11,7 +11,7 @@ export function isShortText(text: string, language: TextLanguage): boolean {
   return text.length <= maxShortTextLength[language];
 }
 
-function splitEvenly(units: string[]): string[] {
+function splitLongClause(units: string[]): string[] {
   const partCount = Math.ceil(units.length / maxClauseLength);
   const partLength = Math.ceil(units.length / partCount);
   return Array.from({ length: partCount }, (_, index) =>
@@ -25,7 +25,7 @@ function groupIntoClauses(units: string[]): string[] {
     clauses.at(-1)?.push(unit);
     if (clauseEndPattern.test(unit)) clauses.push([]);
   }
-  return clauses.flatMap(splitEvenly);
+  return clauses.flatMap(splitLongClause);
 }
 
 /** Returns the parts between which a line may break: words, clauses or characters. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { ScripturePreview } from '@/components/scripture-preview';
+import { ScripturePreview } from '@/components/scripture/scripture-preview';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/layout';
 import type { Favorite } from '@/data/annotations/annotation';

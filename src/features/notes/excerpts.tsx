@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import type { TextStyle } from 'react-native';
 
-import { ScripturePreview } from '@/components/scripture-preview';
+import { ScripturePreview } from '@/components/scripture/scripture-preview';
 import { Text } from '@/components/text';
 import { scriptureFonts } from '@/constants/fonts';
 import { useLocale } from '@/contexts/locale-context';

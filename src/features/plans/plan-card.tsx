@@ -44,10 +44,12 @@ function useStatusLine({ plan, currentDay, nextDate, missedDayCount }: PlanSumma
 function DayCount({ summary }: { summary: PlanSummary }): ReactNode {
   const { t } = useTranslation('plans');
   const { plan, doneDayCount, missedDayCount } = summary;
-  const isBehind = plan.status === 'active' && missedDayCount > 0;
+  const hasMissedDays = plan.status === 'active' && missedDayCount > 0;
   return (
-    <Text variant="secondary" color={isBehind ? 'primary' : 'textSecondary'}>
-      {isBehind ? t('card.missed', { count: missedDayCount }) : `${doneDayCount} / ${plan.days}`}
+    <Text variant="secondary" color={hasMissedDays ? 'primary' : 'textSecondary'}>
+      {hasMissedDays
+        ? t('card.missed', { count: missedDayCount })
+        : `${doneDayCount} / ${plan.days}`}
     </Text>
   );
 }

@@ -2,8 +2,8 @@ import { Stack, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ComponentProps, ReactNode } from 'react';
 
-import { MiniPlayer } from '@/components/mini-player';
 import { NotFoundScreen } from '@/components/not-found-screen';
+import { MiniPlayer } from '@/components/player/mini-player';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { planPositionSchema } from '@/data/plans/plan';

@@ -36,7 +36,7 @@ function ToolTile({ href, icon, tone, title, description }: ToolTileProps): Reac
 }
 
 export function ToolGrid(): ReactNode {
-  const { t } = useTranslation(['settings', 'prayer', 'memory', 'topics']);
+  const { t } = useTranslation(['settings', 'prayers', 'memory', 'topics']);
   const { data: prayerCount = 0 } = useActivePrayerCount();
   const { data: dueCardCount = 0 } = useDueCardCount();
 
@@ -45,7 +45,7 @@ export function ToolGrid(): ReactNode {
       <ToolTile
         href="/prayers"
         icon="feather"
-        title={t('prayer:title')}
+        title={t('prayers:title')}
         description={
           prayerCount > 0 ? t('more.prayerCount', { count: prayerCount }) : t('more.noPrayers')
         }

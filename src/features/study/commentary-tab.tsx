@@ -11,7 +11,7 @@ import { selectVerseSection } from '@/lib/study/verse-section';
 
 import { Outline } from './outline';
 import { StudyResult } from './study-result';
-import { VerseCard } from './verse-card';
+import { StudyVerseCard } from './study-verse-card';
 
 interface CommentaryTabProps {
   reference: VerseReference;
@@ -42,7 +42,7 @@ export function CommentaryTab({
         const shownParagraphs = isExpanded ? paragraphs : selectVerseSection(paragraphs, reference);
         return (
           <>
-            <VerseCard reference={reference} />
+            <StudyVerseCard reference={reference} />
             <SectionLabel>{title}</SectionLabel>
             <Outline
               paragraphs={shownParagraphs}

@@ -16,7 +16,7 @@ import type { StrongsNumber } from '@/lib/study/strongs-number';
 import type { StudyWord } from '@/services/study-api';
 
 import { StudyResult } from './study-result';
-import { VerseCard } from './verse-card';
+import { StudyVerseCard } from './study-verse-card';
 import { WordRow } from './word-row';
 
 interface WordsTabProps {
@@ -41,7 +41,7 @@ function GreekWords({ reference, onOpenEntry }: WordsTabProps): ReactNode {
     >
       {({ greekText, literalTranslation, words }) => (
         <>
-          <VerseCard reference={reference}>
+          <StudyVerseCard reference={reference}>
             <Divider />
             <ReadingText font="latin" scale={0.9}>
               {greekText}
@@ -54,7 +54,7 @@ function GreekWords({ reference, onOpenEntry }: WordsTabProps): ReactNode {
                 {t('words.variants')}
               </Text>
             )}
-          </VerseCard>
+          </StudyVerseCard>
           <SectionLabel>{t('words.list')}</SectionLabel>
           <ListCard>
             {words.map((word, index) => (

@@ -8,14 +8,14 @@ import { spacing } from '@/constants/layout';
 import { hasJournalText } from '@/data/journal/journal-entry';
 import type { JournalEntry } from '@/data/journal/journal-entry';
 
-const dayMarks = ['completed', 'journaled', 'favourite'] as const;
+const dayMarks = ['completed', 'journaled', 'favorite'] as const;
 
 type DayMark = (typeof dayMarks)[number];
 
 const markIcons = {
   completed: { name: 'check', color: 'accent' },
   journaled: { name: 'edit-2', color: 'textSecondary' },
-  favourite: { name: 'heart', color: 'primary' },
+  favorite: { name: 'heart', color: 'primary' },
 } as const;
 
 export function getDayMarks(entry: JournalEntry | undefined): DayMark[] {
@@ -23,7 +23,7 @@ export function getDayMarks(entry: JournalEntry | undefined): DayMark[] {
   const flags = {
     completed: entry.completedAt !== null,
     journaled: hasJournalText(entry),
-    favourite: entry.favourite,
+    favorite: entry.favourite,
   };
   return dayMarks.filter((mark) => flags[mark]);
 }

@@ -17,7 +17,7 @@ import { useDateFormatter } from '@/hooks/use-date-formatter';
 
 import type { DatedDevotional } from './devotional-loader';
 import { FadeView } from './fade-view';
-import { FavouriteButton } from './favourite-button';
+import { FavoriteButton } from './favorite-button';
 
 interface DevotionalHeaderProps {
   devotional: DatedDevotional;
@@ -74,7 +74,7 @@ export function DevotionalHeader({
               onPress={() => router.navigate('/calendar')}
             />
           )}
-          <FavouriteButton date={date} />
+          <FavoriteButton date={date} />
         </ScreenColumn>
       </ThemeContext>
     </View>

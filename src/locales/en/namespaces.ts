@@ -8,7 +8,7 @@ export { default as notes } from './notes.json';
 export { default as onboarding } from './onboarding.json';
 export { default as picker } from './picker.json';
 export { default as plans } from './plans.json';
-export { default as prayer } from './prayer.json';
+export { default as prayers } from './prayers.json';
 export { default as reader } from './reader.json';
 export { default as reminders } from './reminders.json';
 export { default as search } from './search.json';

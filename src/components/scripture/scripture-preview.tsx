@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Text } from '@/components/text';
+import type { TextProps } from '@/components/text';
 import { scriptureFonts } from '@/constants/fonts';
 import { useLocale } from '@/contexts/locale-context';
-
-import { Text } from './text';
-import type { TextProps } from './text';
 
 /** The first lines of a passage in a list row. The reading settings do not apply to it. */
 export function ScripturePreview({ style, ...props }: Omit<TextProps, 'variant'>): ReactNode {

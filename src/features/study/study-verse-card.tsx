@@ -16,7 +16,7 @@ interface VerseCardProps {
 }
 
 /** Repeats the verse under study, because the sheet covers the reader. */
-export function VerseCard({ reference, children }: VerseCardProps): ReactNode {
+export function StudyVerseCard({ reference, children }: VerseCardProps): ReactNode {
   const { colors } = useTheme();
   const { data: verses = [] } = useRangeVerses(getMergedRange(reference));
 

@@ -12,28 +12,28 @@ import { playSelectionHaptic } from '@/lib/haptics';
 // The Feather icon font has no filled heart.
 const heartPath = 'M22 30.5L13.6 22.3A5.2 5.2 0 1 1 22 16.2A5.2 5.2 0 1 1 30.4 22.3Z';
 
-export function FavouriteButton({ date }: { date: CalendarDate }): ReactNode {
+export function FavoriteButton({ date }: { date: CalendarDate }): ReactNode {
   const { t } = useTranslation('today');
   const { colors } = useTheme();
-  const isFavourite = useJournalEntry(date).data?.favourite ?? false;
+  const isFavorite = useJournalEntry(date).data?.favourite ?? false;
   const { mutate: updateEntry } = useUpdateJournalEntry();
 
-  const toggleFavourite = (): void => {
+  const toggleFavorite = (): void => {
     playSelectionHaptic();
-    updateEntry({ date, changes: { favourite: !isFavourite } });
+    updateEntry({ date, changes: { favourite: !isFavorite } });
   };
 
   return (
     <Touchable
-      aria-label={t('header.favourite')}
-      aria-selected={isFavourite}
-      onPress={toggleFavourite}
+      aria-label={t('header.favorite')}
+      aria-selected={isFavorite}
+      onPress={toggleFavorite}
     >
       <Svg width={minTouchTarget} height={minTouchTarget} viewBox="0 0 44 44">
         <Path
           d={heartPath}
-          fill={isFavourite ? colors.accent : 'none'}
-          stroke={isFavourite ? colors.accent : colors.text}
+          fill={isFavorite ? colors.accent : 'none'}
+          stroke={isFavorite ? colors.accent : colors.text}
           strokeWidth={1.8}
           strokeLinejoin="round"
         />

@@ -21,7 +21,7 @@ import { showToast } from '@/lib/toast';
 import { PrayerPeriodText } from './prayer-period-text';
 
 export function PrayerStatusCard({ prayer }: { prayer: PrayerItem }): ReactNode {
-  const { t } = useTranslation('prayer');
+  const { t } = useTranslation('prayers');
   const formatDate = useDateFormatter();
   const today = useToday();
   const { mutate: saveProgress } = useSavePrayerProgress();

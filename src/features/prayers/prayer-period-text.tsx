@@ -13,7 +13,7 @@ interface PrayerPeriodTextProps {
 }
 
 export function PrayerPeriodText({ prayer, today }: PrayerPeriodTextProps): ReactNode {
-  const { t } = useTranslation('prayer');
+  const { t } = useTranslation('prayers');
   const formatDate = useDateFormatter();
   const { startDate, answeredDate, dayCount } = getPrayerPeriod(prayer, today);
 

@@ -21,7 +21,7 @@ import { PrayerCard } from './prayer-card';
 import { statusAppearances } from './status-appearances';
 
 export function PrayersScreen(): ReactNode {
-  const { t } = useTranslation('prayer');
+  const { t } = useTranslation('prayers');
   const today = useToday();
   const query = usePrayers();
   const { mutate: deletePrayer } = useDeletePrayer();

@@ -24,7 +24,7 @@ interface PrayerFormProps {
 }
 
 export function PrayerForm({ prayer, isStored }: PrayerFormProps): ReactNode {
-  const { t } = useTranslation('prayer');
+  const { t } = useTranslation('prayers');
   const detailInputRef = useRef<TextInput>(null);
   const { title, detail, isEmptied, requestDeletion } = usePrayerEdit(prayer, isStored);
 

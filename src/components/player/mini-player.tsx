@@ -3,6 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Card } from '@/components/card';
+import { IconButton } from '@/components/icon-button';
+import { ProgressRing } from '@/components/progress-ring';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { minTouchTarget, spacing } from '@/constants/layout';
 import { formatRate } from '@/data/audio/format-playback';
 import { usePlayer, usePlayerState } from '@/data/audio/player-hooks';
@@ -11,14 +16,9 @@ import { useIsTablet } from '@/hooks/use-is-tablet';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import type { ChapterReference } from '@/lib/scripture/reference';
 
-import { Card } from './card';
-import { IconButton } from './icon-button';
-import { ChapterArtwork } from './player/chapter-artwork';
-import { PlayButton } from './player/play-button';
-import { useModeLabel } from './player/use-mode-label';
-import { ProgressRing } from './progress-ring';
-import { Text } from './text';
-import { Touchable } from './touchable';
+import { ChapterArtwork } from './chapter-artwork';
+import { PlayButton } from './play-button';
+import { useModeLabel } from './use-mode-label';
 
 function ChapterSummary({ chapter }: { chapter: ChapterReference }): ReactNode {
   const { t } = useTranslation('audio');
