@@ -22,8 +22,6 @@ import { useScrollIntoView } from './use-scroll-into-view';
 
 interface ReferencePickerProps extends SelectionProps {
   layout?: 'grid' | 'list';
-  /** `verse` always asks for the verse, and `chapter` leaves that to the user. */
-  mode?: 'chapter' | 'verse';
 }
 
 interface ScrollingIndexProps
@@ -56,7 +54,7 @@ function ScrollingIndex({ layout, currentChapter, ...props }: ScrollingIndexProp
   );
 }
 
-function PickerContent({ layout, mode, ...selectionProps }: ReferencePickerProps): ReactNode {
+function PickerContent({ layout, ...selectionProps }: ReferencePickerProps): ReactNode {
   const { currentChapter, onSelect, onSelectBook } = selectionProps;
   const { t } = useTranslation('picker');
   const [expandedBook, setExpandedBook] = useState(currentChapter?.book ?? null);
@@ -74,14 +72,12 @@ function PickerContent({ layout, mode, ...selectionProps }: ReferencePickerProps
         <ReferenceField onSubmit={selectTypedReference} />
         <View style={styles.chips}>
           <TestamentPicker selectedTestament={testament} onSelect={setTestament} />
-          {mode !== 'verse' && (
-            <Chip
-              icon="hash"
-              label={t('chooseVerse')}
-              isSelected={isVerseRequested}
-              onPress={() => setIsVerseRequested(!isVerseRequested)}
-            />
-          )}
+          <Chip
+            icon="hash"
+            label={t('chooseVerse')}
+            isSelected={isVerseRequested}
+            onPress={() => setIsVerseRequested(!isVerseRequested)}
+          />
         </View>
       </View>
       <ScrollingIndex
@@ -97,7 +93,7 @@ function PickerContent({ layout, mode, ...selectionProps }: ReferencePickerProps
             {...selectionProps}
             book={book}
             width={width}
-            isVerseRequested={mode === 'verse' || isVerseRequested}
+            isVerseRequested={isVerseRequested}
           />
         )}
       />
