@@ -4,7 +4,7 @@ import { resources } from '@/i18n/i18n';
 
 import { openApp } from './fixtures';
 
-function getButton(page: Page, key: 'download' | 'delete') {
+function getEnglishTextButton(page: Page, key: 'download' | 'delete') {
   const labels = Object.values(resources).map(({ downloads }) => downloads.english[key]);
   return page.getByRole('button', { name: new RegExp(labels.join('|')) });
 }
@@ -12,6 +12,6 @@ function getButton(page: Page, key: 'download' | 'delete') {
 /** Downloads the English text through Settings, in any interface language. */
 export async function installEnglish(page: Page) {
   await openApp(page, '/settings');
-  await getButton(page, 'download').click();
-  await getButton(page, 'delete').waitFor({ timeout: 60_000 });
+  await getEnglishTextButton(page, 'download').click();
+  await getEnglishTextButton(page, 'delete').waitFor({ timeout: 60_000 });
 }

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { fillField, getButton, getField, selectOption, tapButton } from './controls';
 import { test } from './fixtures';
 import {
   downloadPlayingChapter,
@@ -12,17 +13,7 @@ import {
   getJournalField,
   writeJournal,
 } from './journey/devotion-actions';
-import {
-  expectText,
-  fillField,
-  getButton,
-  getField,
-  goBack,
-  launchApp,
-  openTab,
-  selectOption,
-  tapButton,
-} from './journey/navigation-actions';
+import { expectText, goBack, launchApp, openTab } from './journey/navigation-actions';
 import {
   getPlanCard,
   readDuePlanDay,

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
-import { openTool, tapButton } from './navigation-actions';
+import { tapButton } from '../controls';
+import { openTool } from './navigation-actions';
 
 /** Opens the player sheet and waits until the elapsed time advances. */
 async function expectPlayback(page: Page) {

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
-import { expectText, getButton, getField, tapButton } from './navigation-actions';
+import { getButton, getField, tapButton } from '../controls';
+import { expectText } from './navigation-actions';
 
 const meditationHeadings = ['安静', '读经', '默想 1/2', '默想 2/2', '祷告', '操练'];
 

@@ -2,33 +2,13 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
 import type { Conditions } from '../../dev/conditions';
+import { tapButton } from '../controls';
 import { openApp, setLocalTime } from '../fixtures';
 
 /** Launches the app from its icon at 07:05 on `date`. */
 export async function launchApp(page: Page, date: string, conditions?: Partial<Conditions>) {
   await setLocalTime(page, `${date}T07:05`);
   await openApp(page, '/', conditions);
-}
-
-/** A string `name` must equal the whole label. */
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function tapButton(page: Page, name: string | RegExp) {
-  return getButton(page, name).click();
-}
-
-export function selectOption(page: Page, name: string) {
-  return page.getByRole('radio', { name }).click();
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name });
-}
-
-export function fillField(page: Page, name: string, text: string) {
-  return getField(page, name).fill(text);
 }
 
 export function openTab(page: Page, name: string) {

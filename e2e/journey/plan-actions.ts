@@ -1,15 +1,9 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
+import { fillField, getButton, selectOption, tapButton } from '../controls';
 import { waitForSheet } from '../reader';
-import {
-  expectText,
-  fillField,
-  getButton,
-  openTab,
-  selectOption,
-  tapButton,
-} from './navigation-actions';
+import { expectText, openTab } from './navigation-actions';
 
 export function getPlanCard(page: Page, name: string) {
   return getButton(page, new RegExp(`^${name}`));

@@ -1,15 +1,9 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
+import { fillField, getButton, selectOption, tapButton } from '../controls';
 import { getVerseRow, waitForSheet } from '../reader';
-import {
-  fillField,
-  getButton,
-  goBack,
-  openTab,
-  selectOption,
-  tapButton,
-} from './navigation-actions';
+import { goBack, openTab } from './navigation-actions';
 
 export async function openChapter(
   page: Page,

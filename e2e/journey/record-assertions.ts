@@ -1,17 +1,9 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
+import { getButton, getField, selectOption, tapButton } from '../controls';
 import { getJournalField } from './devotion-actions';
-import {
-  expectText,
-  getButton,
-  getField,
-  goBack,
-  openTab,
-  openTool,
-  selectOption,
-  tapButton,
-} from './navigation-actions';
+import { expectText, goBack, openTab, openTool } from './navigation-actions';
 import { getPlanCard } from './plan-actions';
 import { customPlanName, journalTexts, noteTexts, prayer, templatePlanName } from './user-input';
 

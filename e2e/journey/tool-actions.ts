@@ -2,15 +2,8 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
 import { chooseBackupFile, exportBackupFile } from '../backup-actions';
-import {
-  expectText,
-  fillField,
-  getButton,
-  goBack,
-  openTool,
-  selectOption,
-  tapButton,
-} from './navigation-actions';
+import { fillField, getButton, selectOption, tapButton } from '../controls';
+import { expectText, goBack, openTool } from './navigation-actions';
 
 export async function addPrayer(page: Page, { title, detail }: { title: string; detail: string }) {
   await openTool(page, '祷告事项');

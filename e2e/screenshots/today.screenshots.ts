@@ -1,10 +1,7 @@
+import { tapButton } from '../controls';
 import { installEnglish } from '../english-text';
 import { openApp, setConditions, setLocalTime } from '../fixtures';
 import { test } from './fixtures';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function scrollToHeading(page, name) {
   return page
@@ -16,7 +13,7 @@ test('onboarding @main', async ({ page, t, captureScreen }) => {
   await openApp(page, '/');
   await page.getByRole('radio', { name: 'English' }).waitFor();
   await captureScreen('today-onboarding');
-  await clickButton(page, t('onboarding:start'));
+  await tapButton(page, t('onboarding:start'));
   await page.getByRole('button', { name: t('today:hero.meditate') }).waitFor();
   await captureScreen('today-first-launch');
 });
@@ -33,19 +30,19 @@ test('Today and the calendar @main', async ({ page, t, captureScreen }) => {
   await page.getByText(t('autosave.saved')).waitFor();
   await scrollToHeading(page, t('today:journal.title'));
   await captureScreen('today-journal');
-  await clickButton(page, t('today:calendar.title'));
+  await tapButton(page, t('today:calendar.title'));
   await captureScreen('today-calendar');
 });
 
 test('guided meditation @main', async ({ page, t, captureScreen }) => {
-  const showNextPage = () => clickButton(page, t('today:meditation.next'));
+  const showNextPage = () => tapButton(page, t('today:meditation.next'));
   await openApp(page, '/meditation/2027-01-08');
   await captureScreen('today-meditation-still');
   await showNextPage();
   await captureScreen('today-meditation-read');
   await showNextPage();
   await captureScreen('today-meditation-question');
-  await clickButton(page, t('today:timer.actions.ready', { time: '2:00' }));
+  await tapButton(page, t('today:timer.actions.ready', { time: '2:00' }));
   for (const name of ['timer', 'pray', 'practice', 'write']) {
     await showNextPage();
     await captureScreen(`today-meditation-${name}`);
@@ -54,7 +51,7 @@ test('guided meditation @main', async ({ page, t, captureScreen }) => {
 
 test('the passage beside a question', async ({ page, captureScreen }) => {
   await openApp(page, '/meditation/2027-01-08');
-  for (const name of ['继续', '继续', '诗篇 23:1–6']) await clickButton(page, name);
+  for (const name of ['继续', '继续', '诗篇 23:1–6']) await tapButton(page, name);
   await captureScreen('today-meditation-passage');
 });
 
@@ -77,13 +74,13 @@ test('an earlier entry, its erasure and a failed save', async ({ page, captureSc
   await page.getByRole('button', { name: '这一天写下的领受' }).click();
   await page.getByRole('textbox').clear();
   await captureScreen('today-journal-emptied');
-  await clickButton(page, '恢复文字');
+  await tapButton(page, '恢复文字');
   await setConditions(page, { storage: 'failingWrites' });
   await page.getByRole('textbox').fill('存储空间满了，这句话还在。');
   await page.getByRole('button', { name: '重试' }).waitFor();
   await scrollToHeading(page, '我的领受');
   await captureScreen('today-save-failure');
-  await clickButton(page, '返回');
+  await tapButton(page, '返回');
   await captureScreen('today-save-failure-toast');
 });
 

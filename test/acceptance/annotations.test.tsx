@@ -4,9 +4,10 @@ import { palettes } from '@/constants/colors';
 import { saveDelayMs } from '@/data/autosave/draft-store';
 
 import { createFavorite, createNote } from '../support/annotation-records';
-import { deleteRow, getRowTitles, renderWithRecords } from '../support/annotation-screens';
+import { deleteRow, getRowTitles } from '../support/annotation-screens';
 import { pressVerses } from '../support/reader';
 import { advanceTime, pressControl, relaunchApp, renderApp, typeText } from '../support/render-app';
+import { renderWithRecords } from '../support/render-with-records';
 import { createTestServices } from '../support/test-services';
 
 const psalm23Url = '/bible?book=19&chapter=23';

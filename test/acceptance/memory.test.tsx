@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { flipDurationMs } from '@/features/memory/flip-view';
 
 import { createFavorite } from '../support/annotation-records';
-import { renderWithRecords } from '../support/annotation-screens';
 import { advanceTime, pressControl, setAppState } from '../support/render-app';
+import { renderWithRecords } from '../support/render-with-records';
 
 const verseText = '耶和华是我的牧者，\n我必不致缺乏。';
 

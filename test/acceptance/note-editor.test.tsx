@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { saveDelayMs } from '@/data/autosave/draft-store';
 
 import { createNote } from '../support/annotation-records';
-import { renderWithRecords } from '../support/annotation-screens';
 import { advanceTime, pressControl, pressElement, typeText } from '../support/render-app';
+import { renderWithRecords } from '../support/render-with-records';
 
 const note = createNote('Psalm 23:4', '是行过，不是停留', 3);
 const newNoteUrl = '/note/new?book=19&chapter=23&verseStart=1&verseEnd=1';

@@ -6,8 +6,9 @@ import {
   createNote,
   recordFactory,
 } from '../support/annotation-records';
-import { deleteRow, getRowTitles, renderWithRecords } from '../support/annotation-screens';
+import { deleteRow, getRowTitles } from '../support/annotation-screens';
 import { advanceTime, pressControl, pressElement, typeText } from '../support/render-app';
+import { renderWithRecords } from '../support/render-with-records';
 
 const note = createNote('Psalm 23:4', '是行过，不是停留');
 const records = {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { saveDelayMs } from '@/data/autosave/draft-store';
-import { getPrayers, savePrayer } from '@/data/prayers/prayer-queries';
+import { getPrayers } from '@/data/prayers/prayer-queries';
 
 import {
   advanceTime,
@@ -10,6 +10,7 @@ import {
   renderApp,
   typeText,
 } from '../support/render-app';
+import { renderWithRecords } from '../support/render-with-records';
 import { createTestServices } from '../support/test-services';
 
 const prayer = {
@@ -26,11 +27,8 @@ const answeredPrayer = {
   answeredAt: new Date(2027, 0, 7, 9).toISOString(),
 };
 
-async function renderPrayerList(...prayers) {
-  const services = await createTestServices();
-  for (const item of prayers) await savePrayer(services.recordsDatabase, item);
-  await renderApp(services, '/prayers');
-  return services;
+function renderPrayerList(...prayers) {
+  return renderWithRecords('/prayers', { prayers });
 }
 
 async function renderEditor(item) {

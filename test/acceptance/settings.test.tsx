@@ -2,19 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
-import { savePrayer } from '@/data/prayers/prayer-queries';
-
 import { RecordFactory } from '../../dev/sample-records/record-factory';
 import { saveDownloadedChapter } from '../support/downloads';
 import { pressControl, relaunchApp, renderApp } from '../support/render-app';
+import { renderWithRecords } from '../support/render-with-records';
 import { createTestServices } from '../support/test-services';
 
 const factory = new RecordFactory('2027-01-08', randomUUID);
 
-async function renderMore(prayers, storedValues = {}) {
-  const services = await createTestServices(storedValues);
-  for (const prayer of prayers) await savePrayer(services.recordsDatabase, prayer);
-  await renderApp(services, '/more');
+function renderMore(prayers, settings = {}) {
+  return renderWithRecords('/more', { prayers, settings });
 }
 
 describe('More', () => {

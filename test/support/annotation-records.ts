@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { upsertRecords } from '@/lib/database/records-database';
 import { getReferenceRange, parseReference } from '@/lib/scripture/parse-reference';
 
 import { RecordFactory } from '../../dev/sample-records/record-factory';
@@ -24,10 +23,4 @@ export function createNote(reference, text, ageDays = 0) {
 
 export function createFavorite(reference, fields = {}) {
   return { ...recordFactory.createFavorite(0, parseRange(reference), 0), memoryBox: 0, ...fields };
-}
-
-export async function insertRecords(database, recordsByTable) {
-  for (const [table, records] of Object.entries(recordsByTable)) {
-    await upsertRecords(database, table, records);
-  }
 }

@@ -1,15 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { insertRecords } from './annotation-records';
-import { advanceTime, renderApp } from './render-app';
-import { createTestServices } from './test-services';
-
-export async function renderWithRecords(initialUrl, recordsByTable = {}) {
-  const services = await createTestServices();
-  await insertRecords(services.recordsDatabase, recordsByTable);
-  await renderApp(services, initialUrl);
-  return services;
-}
+import { advanceTime } from './render-app';
 
 /** Returns the kind and reference of each row of the Notes tab, such as `笔记, 诗篇 23:4`. */
 export function getRowTitles() {

@@ -4,10 +4,9 @@ import { getAllRecords } from '@/data/backup/backup-queries';
 import { applyImport, previewImport } from '@/data/backup/import-backup';
 import { getConflictKey, getOfferedResolutions } from '@/data/backup/merge/conflict';
 import { parseBackup } from '@/data/backup/parse-backup';
-import { saveStoredValues } from '@/data/settings/settings-queries';
-import { upsertRecords } from '@/lib/database/records-database';
 
 import versionOneBackup from '../cases/backup-v1.json';
+import { insertRecords } from './insert-records';
 import { openRecordsDatabase } from './records-database';
 
 export const sampleRecords = parseBackup(JSON.stringify(versionOneBackup)).records;
@@ -34,13 +33,6 @@ export function createBackupText(records = sampleRecords, header = {}) {
 
 export function createPickedFile(text) {
   return { name: 'backup.json', byteCount: Buffer.byteLength(text), readText: async () => text };
-}
-
-export async function insertRecords(database, { settings = {}, ...lists }) {
-  for (const [table, records] of Object.entries(lists)) {
-    await upsertRecords(database, table, records);
-  }
-  await saveStoredValues(database, settings);
 }
 
 export async function createDatabaseWithRecords(records = {}) {

@@ -1,12 +1,9 @@
-import { createPickedFile, insertRecords } from './backup-fixtures';
-import { pressControl, renderApp } from './render-app';
-import { createTestServices } from './test-services';
+import { createPickedFile } from './backup-fixtures';
+import { pressControl } from './render-app';
+import { renderWithRecords } from './render-with-records';
 
-export async function openBackupScreen(localRecords = {}) {
-  const services = await createTestServices();
-  await insertRecords(services.recordsDatabase, localRecords);
-  await renderApp(services, '/backup');
-  return services;
+export function openBackupScreen(localRecords = {}) {
+  return renderWithRecords('/backup', localRecords);
 }
 
 export async function chooseBackupFile(services, text) {

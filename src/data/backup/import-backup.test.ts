@@ -6,9 +6,9 @@ import { prepareRecordsDatabase } from '@/lib/database/records-database';
 import {
   createDatabaseWithRecords,
   importRecords,
-  insertRecords,
   mergeBackup,
 } from '../../../test/support/backup-fixtures';
+import { insertRecords } from '../../../test/support/insert-records';
 import { recordsArbitrary } from '../../../test/support/record-arbitraries';
 import { openSqliteConnection } from '../../../test/support/sqlite-connection';
 import { getAllRecords } from './backup-queries';

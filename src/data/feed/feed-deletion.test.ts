@@ -6,9 +6,9 @@ import {
   createFavorite,
   createHighlight,
   createNote,
-  insertRecords,
   recordFactory,
 } from '../../../test/support/annotation-records';
+import { insertRecords } from '../../../test/support/insert-records';
 import { openRecordsDatabase } from '../../../test/support/records-database';
 import { deleteFeedRecord } from './feed-deletion';
 

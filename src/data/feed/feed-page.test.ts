@@ -4,9 +4,9 @@ import {
   createFavorite,
   createHighlight,
   createNote,
-  insertRecords,
   recordFactory,
 } from '../../../test/support/annotation-records';
+import { insertRecords } from '../../../test/support/insert-records';
 import { openRecordsDatabase } from '../../../test/support/records-database';
 import { openStandInDatabase } from '../../../test/support/stand-in-database';
 import { loadFeedPage } from './feed-page';

@@ -1,4 +1,5 @@
-import { createFavorite, insertRecords, today } from '../../../test/support/annotation-records';
+import { createFavorite, today } from '../../../test/support/annotation-records';
+import { insertRecords } from '../../../test/support/insert-records';
 import { openRecordsDatabase } from '../../../test/support/records-database';
 import { openStandInDatabase } from '../../../test/support/stand-in-database';
 import { getReviewState } from './memory-queries';
