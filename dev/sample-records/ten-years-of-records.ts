@@ -1,10 +1,9 @@
 import { highlightColors } from '@/data/annotations/annotation';
 import { maxHistoryItems } from '@/data/history/history-item';
-import { books } from '@/lib/scripture/books';
 import { getMergedRange } from '@/lib/scripture/reference';
 import type { VerseRange } from '@/lib/scripture/reference';
-import { getChapterCount, getVerseCount } from '@/lib/scripture/versification';
 
+import { listAllVerses } from '../all-verses';
 import type { RecordFactory } from './record-factory';
 import type { SampleRecords } from './sample-records';
 
@@ -15,12 +14,10 @@ function createList<Item>(length: number, createItem: (index: number) => Item): 
   return Array.from({ length }, (_, index) => createItem(index));
 }
 
-/** Returns `count` distinct verses, spread evenly over the Bible. */
+/** Returns `count` distinct verses, spread evenly over the Bible. A merged verse counts as one. */
 export function selectVerses(count: number): VerseRange[] {
-  const references = books.flatMap(({ number: book }) =>
-    createList(getChapterCount(book), (index) => index + 1).flatMap((chapter) =>
-      createList(getVerseCount(book, chapter), (index) => ({ book, chapter, verse: index + 1 }))
-    )
+  const references = listAllVerses().filter(
+    (reference) => getMergedRange(reference).verseStart === reference.verse
   );
   const stride = Math.floor(references.length / count);
   return references

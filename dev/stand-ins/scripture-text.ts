@@ -1,10 +1,9 @@
-import { books } from '@/lib/scripture/books';
 import { formatBook, formatVerse } from '@/lib/scripture/format-reference';
 import { getMergedRange } from '@/lib/scripture/reference';
 import type { VerseReference } from '@/lib/scripture/reference';
-import { getChapterCount, getVerseCount } from '@/lib/scripture/versification';
 
 import type { SourceRow } from '../../scripts/scripture/source-rows';
+import { listAllVerses } from '../all-verses';
 
 type TextPair = [simplified: string, traditional: string];
 
@@ -58,18 +57,10 @@ function getTextPair(reference: VerseReference): TextPair {
   );
 }
 
-function listOrdinals(count: number): number[] {
-  return Array.from({ length: count }, (_, index) => index + 1);
-}
-
 /** Returns a row for every verse of the Bible, in the format of the published source. */
 export function generateStandInRows(): SourceRow[] {
-  return books.flatMap(({ number: book }) =>
-    listOrdinals(getChapterCount(book)).flatMap((chapter) =>
-      listOrdinals(getVerseCount(book, chapter)).map((verse) => {
-        const [simplified, traditional] = getTextPair({ book, chapter, verse });
-        return { book, chapter, verse, simplified, traditional };
-      })
-    )
-  );
+  return listAllVerses().map((reference) => {
+    const [simplified, traditional] = getTextPair(reference);
+    return { ...reference, simplified, traditional };
+  });
 }
