@@ -13,9 +13,8 @@ import { usePlanDay, useSetReadFlag } from '@/data/plans/plan-hooks';
 import { findNextPassageIndex } from '@/data/plans/plan-progress';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import { playCompletionHaptic, playSelectionHaptic } from '@/lib/haptics';
+import { doubleTapIntervalMs } from '@/lib/navigation';
 import { getPlanDayHref } from '@/lib/plan-navigation';
-
-const doubleTapIntervalMs = 500;
 
 /** Returns true for `doubleTapIntervalMs` after `passageIndex` changes. */
 function useHasJustAdvanced(passageIndex: number): boolean {

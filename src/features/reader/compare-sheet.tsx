@@ -32,7 +32,7 @@ function DownloadPromptSheet(props: CompareSheetProps): ReactNode {
 
   const openSettings = (): void => {
     props.onClose();
-    router.push('/settings');
+    router.navigate('/settings');
   };
 
   return (
