@@ -75,7 +75,7 @@ test('text features and failures', async ({ page, captureScreen }) => {
   await captureScreen('reader-largest-text');
   await page.keyboard.press('Escape');
   await setConditions(page, { storage: 'failingReads' });
-  await tapButton(page, '下一章：诗篇 9');
-  await tapButton(page, '下一章：诗篇 10');
+  await tapButton(page, '下一篇：诗篇 9');
+  await tapButton(page, '下一篇：诗篇 10');
   await captureScreen('reader-error');
 });

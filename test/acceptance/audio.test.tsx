@@ -82,7 +82,7 @@ test('a reader that shows another chapter stays there', async () => {
   const services = await createTestServices();
   await renderApp(services, '/bible?book=19&chapter=23');
   await pressControl('聆听本章');
-  await pressControl(/^上一章/);
+  await pressControl(/^上一篇/);
 
   await advancePlayback(services, 601);
 

@@ -92,7 +92,7 @@ test('the chip can be dismissed', async () => {
 
 test('a link applies again after the reader has moved on', async () => {
   await renderApp(await createTestServices(), '/bible?book=19&chapter=23');
-  await pressControl(/^下一章/);
+  await pressControl(/^下一篇/);
 
   act(() => router.navigate('/bible?book=19&chapter=23'));
   await advanceTime();
@@ -128,7 +128,7 @@ test('the chip on a search result returns to the Bible tab', async () => {
 describe('history', () => {
   beforeEach(async () => {
     await renderApp(await createTestServices(), '/bible?book=19&chapter=23');
-    await pressControl(/^下一章/);
+    await pressControl(/^下一篇/);
     await pressControl('目录：诗篇 24');
     await pressControl('阅读历史');
   });

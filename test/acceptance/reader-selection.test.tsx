@@ -46,7 +46,7 @@ test('Android Back clears the selection', async () => {
   expect(getSelectedVerses()).toEqual([]);
 });
 
-test.each(['搜索', '下一章：诗篇 24'])('the action bar closes on pressing %s', async (label) => {
+test.each(['搜索', '下一篇：诗篇 24'])('the action bar closes on pressing %s', async (label) => {
   await pressVerses(2);
 
   await pressControl(label);

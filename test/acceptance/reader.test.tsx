@@ -98,7 +98,7 @@ test('an adjacent chapter is shown without waiting for the database', async () =
   await renderApp(services, '/bible?book=19&chapter=24');
   services.scriptureDatabase.getAll = () => new Promise(() => undefined);
 
-  await pressControl(/^上一章/);
+  await pressControl(/^上一篇/);
 
   expect(getVerseRow(1)).toHaveTextContent(/耶和华是我的牧者/);
 });
@@ -175,8 +175,8 @@ test('a chapter that cannot be read offers Retry', async () => {
   const services = await createTestServices();
   await renderApp(services, '/bible?book=19&chapter=23');
   services.storage.condition = 'failingReads';
-  await pressControl(/^下一章/);
-  await pressControl(/^下一章/);
+  await pressControl(/^下一篇/);
+  await pressControl(/^下一篇/);
   services.storage.condition = 'working';
 
   await pressControl('重试');

@@ -6,6 +6,7 @@ import { Chip } from '@/components/chip';
 import { ScreenColumn } from '@/components/screen';
 import { spacing } from '@/constants/layout';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
+import { psalmsBook } from '@/lib/scripture/books';
 import { getNextChapter, getPreviousChapter } from '@/lib/scripture/reference';
 import type { ChapterReference } from '@/lib/scripture/reference';
 
@@ -37,9 +38,10 @@ function ChapterLink({ direction, reference, onOpenChapter }: ChapterLinkProps):
   // Preloads the chapter, so that a tap or a swipe does not wait for the databases.
   useChapterQueries(reference);
 
+  const unit = reference.book === psalmsBook ? 'psalm' : 'chapter';
   const chipProps = {
     label,
-    'aria-label': t(`footer.${direction}`, { chapter }),
+    'aria-label': t(`footer.${unit}.${direction}`, { chapter }),
     onPress: () => onOpenChapter(reference),
   };
   if (direction === 'previous') return <Chip {...chipProps} icon="chevron-left" />;
