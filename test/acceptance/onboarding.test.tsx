@@ -36,3 +36,11 @@ test('a link other than / opens its target without onboarding', async () => {
 
   expect(screen).toHavePathname('/more');
 });
+
+test('the restore link opens the backup screen', async () => {
+  await renderApp(services);
+
+  await pressControl('从备份恢复', 'link');
+
+  expect(screen).toHavePathname('/backup');
+});

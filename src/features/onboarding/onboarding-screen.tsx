@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,8 +10,9 @@ import { IconBadge } from '@/components/icon-badge';
 import { LightStatusBar } from '@/components/light-status-bar';
 import { ScreenColumn, ScreenFooter } from '@/components/screen';
 import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { artworkGradients } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
+import { minTouchTarget, spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { useSettings, useUpdateSettings } from '@/data/settings/settings-hooks';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
@@ -26,7 +27,7 @@ const features = [
 ] as const;
 
 /** Below this window height, the regular layout needs scrolling. */
-const minRegularHeight = 780;
+const minRegularHeight = 800;
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation('onboarding');
@@ -66,7 +67,7 @@ export function OnboardingScreen(): ReactNode {
               ))}
             </ScreenColumn>
           </ScrollView>
-          <ScreenFooter style={styles.column}>
+          <ScreenFooter style={[styles.column, styles.footer]}>
             <ChipGroup
               values={languages}
               selectedValue={locale.language}
@@ -78,6 +79,15 @@ export function OnboardingScreen(): ReactNode {
               label={t('start')}
               onPress={() => updateSettings({ hasCompletedOnboarding: true })}
             />
+            <Touchable
+              role="link"
+              style={styles.restoreLink}
+              onPress={() => router.navigate('/backup')}
+            >
+              <Text variant="secondary" color="primary">
+                {t('restore')}
+              </Text>
+            </Touchable>
           </ScreenFooter>
         </View>
       </View>
@@ -92,8 +102,10 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
   column: { maxWidth: 440 },
   features: { gap: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.md },
-  compactFeatures: { gap: spacing.md, paddingTop: spacing.screen, paddingBottom: 0 },
+  compactFeatures: { gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: 0 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   featureText: { flex: 1 },
-  languages: { justifyContent: 'center' },
+  footer: { gap: 0, paddingBottom: 0 },
+  languages: { justifyContent: 'center', marginBottom: spacing.sm },
+  restoreLink: { minHeight: minTouchTarget, alignSelf: 'center', justifyContent: 'center' },
 });
