@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { EditorDoneButton } from '@/components/editor-done-button';
-import { StackHeader } from '@/components/header';
-import { IconButton } from '@/components/icon-button';
+import { EditorHeader } from '@/components/editor-header';
 import { Notice } from '@/components/notice';
 import { SaveStatus } from '@/components/save-status';
 import { Screen, ScreenScrollView } from '@/components/screen';
@@ -36,18 +34,13 @@ export function NoteEditor({ id, range, storedNote }: NoteEditorProps): ReactNod
 
   return (
     <Screen>
-      <StackHeader title={t('editor.title')}>
-        {storedNote && (
-          <IconButton
-            icon="trash-2"
-            size={20}
-            color="textSecondary"
-            label={t('editor.delete')}
-            onPress={() => leaveEditor('delete')}
-          />
-        )}
-        <EditorDoneButton autosaves={[autosave]} />
-      </StackHeader>
+      <EditorHeader
+        title={t('editor.title')}
+        autosaves={[autosave]}
+        deleteAction={
+          storedNote && { label: t('editor.delete'), onPress: () => leaveEditor('delete') }
+        }
+      />
       <ScreenScrollView>
         <NotePassage range={range} />
         <TextField

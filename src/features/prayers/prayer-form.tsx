@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TextInput } from 'react-native';
 
-import { EditorDoneButton } from '@/components/editor-done-button';
-import { StackHeader } from '@/components/header';
-import { IconButton } from '@/components/icon-button';
+import { EditorHeader } from '@/components/editor-header';
 import { Notice } from '@/components/notice';
 import { SaveStatus } from '@/components/save-status';
 import { Screen, ScreenScrollView } from '@/components/screen';
@@ -35,18 +33,11 @@ export function PrayerForm({ prayer, isStored }: PrayerFormProps): ReactNode {
 
   return (
     <Screen>
-      <StackHeader title={t('editor.title')}>
-        {isStored && (
-          <IconButton
-            icon="trash-2"
-            size={20}
-            color="textSecondary"
-            label={t('editor.delete')}
-            onPress={deleteAndClose}
-          />
-        )}
-        <EditorDoneButton autosaves={[title, detail]} />
-      </StackHeader>
+      <EditorHeader
+        title={t('editor.title')}
+        autosaves={[title, detail]}
+        deleteAction={isStored ? { label: t('editor.delete'), onPress: deleteAndClose } : null}
+      />
       <ScreenScrollView>
         <TextField
           key={title.inputKey}
