@@ -6,7 +6,7 @@ export const standInDatabasePath = resolveProjectPath('dev/generated/stand-in-sc
 
 export function buildStandInDatabase(): Promise<void> {
   const source = {
-    inputPath: require.resolve('./stand-ins/scripture-text'),
+    inputPaths: [require.resolve('./stand-ins/scripture-text'), require.resolve('./all-verses')],
     getRows: generateStandInRows,
   };
   return buildDatabase(source, standInDatabasePath);

@@ -22,7 +22,7 @@ export async function buildBundledData(): Promise<void> {
   const files = await loadSourceFiles();
   const source = {
     // This module pins the source files by checksum.
-    inputPath: require.resolve('./scripture/source-files'),
+    inputPaths: [require.resolve('./scripture/source-files')],
     getRows: () => parseSourceRows(files),
   };
   await buildDatabase(source, bundledDatabasePath);

@@ -13,8 +13,8 @@ import type { SourceRow } from './source-rows';
 import { writeVerseTables } from './verse-tables';
 
 interface DatabaseSource {
-  /** The file that determines the result of `getRows`. */
-  inputPath: string;
+  /** The files that determine the result of `getRows`. */
+  inputPaths: string[];
   getRows(): SourceRow[];
 }
 
@@ -49,7 +49,7 @@ function serializeDatabase(rows: SourceRow[]): Buffer {
 
 export function buildDatabase(source: DatabaseSource, outputPath: string): Promise<void> {
   return buildIfStale({
-    inputPaths: [source.inputPath, ...builderInputPaths],
+    inputPaths: [...source.inputPaths, ...builderInputPaths],
     outputPaths: [outputPath],
     digestPath: `${outputPath}.digest`,
     build() {
