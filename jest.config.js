@@ -16,4 +16,7 @@ module.exports = {
   ],
   // The first screen test of a file loads every route, and transforms them if the cache is cold.
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  // A worker's heap grows with each screen test file.
+  workerIdleMemoryLimit: '1500MB',
 };
