@@ -1,8 +1,6 @@
 import type { SqlExecutor } from '@/lib/database/database';
-import { getChapterRange } from '@/lib/scripture/reference';
 import type { ChapterReference, VerseRange } from '@/lib/scripture/reference';
 
-import { parseFavoriteRow } from './annotation';
 import type { FavoriteRow, Highlight, Note } from './annotation';
 import type { ChapterAnnotations } from './chapter-annotations';
 
@@ -13,6 +11,13 @@ interface AnnotationRows {
 }
 
 type AnnotationTable = keyof AnnotationRows;
+
+type ChapterAnnotationRow =
+  | (Highlight & { kind: 'highlight' })
+  | (VerseRange & { kind: 'favorite' })
+  | (Note & { kind: 'note' });
+
+const commonColumns = 'id, book, chapter, verseStart, verseEnd';
 
 export const annotationTables: readonly AnnotationTable[] = ['highlights', 'favorites', 'notes'];
 
@@ -47,15 +52,23 @@ export function deleteAnnotations(
   ]);
 }
 
+/** One statement reads all three tables, because each statement costs four native calls. */
 export async function getChapterAnnotations(
   database: SqlExecutor,
-  reference: ChapterReference
+  { book, chapter }: ChapterReference
 ): Promise<ChapterAnnotations> {
-  const range = getChapterRange(reference);
-  const [highlights, favoriteRows, notes] = await Promise.all([
-    getOverlappingRows(database, 'highlights', range),
-    getOverlappingRows(database, 'favorites', range),
-    getOverlappingRows(database, 'notes', range),
-  ]);
-  return { highlights, favorites: favoriteRows.map(parseFavoriteRow), notes };
+  const rows = await database.getAll<ChapterAnnotationRow>(
+    `SELECT * FROM (
+       SELECT 'highlight' AS kind, ${commonColumns}, updatedAt, color, NULL AS text FROM highlights
+       UNION ALL SELECT 'favorite', ${commonColumns}, NULL, NULL, NULL FROM favorites
+       UNION ALL SELECT 'note', ${commonColumns}, updatedAt, NULL, text FROM notes
+     )
+     WHERE book = ? AND chapter = ? ORDER BY verseStart, verseEnd`,
+    [book, chapter]
+  );
+  return {
+    highlights: rows.filter((row) => row.kind === 'highlight'),
+    favorites: rows.filter((row) => row.kind === 'favorite'),
+    notes: rows.filter((row) => row.kind === 'note'),
+  };
 }

@@ -2,11 +2,11 @@ import { hasOverlap, isSameRange } from '@/lib/scripture/range-rules';
 import { containsVerse } from '@/lib/scripture/reference';
 import type { VerseRange } from '@/lib/scripture/reference';
 
-import type { Favorite, Highlight, HighlightColor, Note } from './annotation';
+import type { Highlight, HighlightColor, Note } from './annotation';
 
 export interface ChapterAnnotations {
   highlights: Highlight[];
-  favorites: Favorite[];
+  favorites: VerseRange[];
   notes: Note[];
 }
 
@@ -28,7 +28,7 @@ export function getRangeColor(
 }
 
 /** Only the exact range counts, so that a verse and the passage around it can both be favourites. */
-export function isFavoriteRange(favorites: readonly Favorite[], range: VerseRange): boolean {
+export function isFavoriteRange(favorites: readonly VerseRange[], range: VerseRange): boolean {
   return favorites.some((favorite) => isSameRange(favorite, range));
 }
 

@@ -30,6 +30,6 @@ export async function saveHighlight(
   const [existing] = await getOverlappingRows(transaction, 'highlights', highlight);
   if (existing?.color === highlight.color && containsRange(existing, highlight)) return;
 
-  await clearHighlights(transaction, highlight, createId);
+  if (existing) await clearHighlights(transaction, highlight, createId);
   await upsertRecords(transaction, 'highlights', [highlight]);
 }
