@@ -6,7 +6,7 @@ import { useLocale } from '@/contexts/locale-context';
 import { useServices } from '@/contexts/services-context';
 import { planTables } from '@/data/plans/plan-hooks';
 import { createRecordsKey, useRecordsQuery } from '@/data/query/record-hooks';
-import { useSettings } from '@/data/settings/settings-hooks';
+import { useSetting } from '@/data/settings/settings-hooks';
 import { useAppStateChange } from '@/hooks/use-app-state-change';
 import { useToday } from '@/hooks/use-today';
 import { openTab } from '@/lib/navigation';
@@ -25,7 +25,7 @@ export function useReminderSynchronization(): void {
   const { t } = useTranslation('reminders');
   const { notifier } = useServices();
   const { language, script } = useLocale();
-  const { dailyReminderTime } = useSettings();
+  const dailyReminderTime = useSetting('dailyReminderTime');
   const permission = useNotificationPermission();
   const today = useToday();
   const { data: planReminders } = useRecordsQuery(

@@ -25,6 +25,15 @@ export function useSettings(): Settings {
   return useSuspenseQuery(createSettingsQuery(recordsDatabase)).data;
 }
 
+/** Like `useSettings`, but a change of another setting does not render the caller. */
+export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
+  const { recordsDatabase } = useServices();
+  return useSuspenseQuery({
+    ...createSettingsQuery(recordsDatabase),
+    select: (settings) => settings[name],
+  }).data;
+}
+
 export function useUpdateSettings(): UseMutationResult<void, Error, Partial<Settings>> {
   return useRecordsMutation<Partial<Settings>>(['settings'], saveStoredValues);
 }

@@ -7,7 +7,7 @@ import { countVerses } from '@/data/plans/plan-passages';
 import { isDayDone } from '@/data/plans/plan-progress';
 import type { PlanSummary } from '@/data/plans/plan-queries';
 import { createRecordsKey, useRecordsMutation, useRecordsQuery } from '@/data/query/record-hooks';
-import { useSettings } from '@/data/settings/settings-hooks';
+import { useSetting } from '@/data/settings/settings-hooks';
 import { comfortGroupId } from '@/data/topics/topic';
 import type { Topic } from '@/data/topics/topic';
 import { useTopicGroups } from '@/data/topics/topic-hooks';
@@ -35,7 +35,7 @@ function useComfortTopics(isEnabled: boolean): Topic[] | undefined {
 
 /** Returns null until every input has loaded, so that a later rule is never displayed first. */
 export function useSuggestion(today: CalendarDate): Suggestion | null {
-  const status = useSettings().userStatus?.value;
+  const status = useSetting('userStatus')?.value;
   const comfortTopics = useComfortTopics(status === 'struggling');
   const { data: planSummaries } = usePlanSummaries('active');
   const { data: dueCardCount } = useDueCardCount();

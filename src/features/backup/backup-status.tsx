@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { Artwork } from '@/components/artwork/artwork';
 import { Text } from '@/components/text';
 import { radii, spacing } from '@/constants/layout';
-import { useSettings } from '@/data/settings/settings-hooks';
+import { useSetting } from '@/data/settings/settings-hooks';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { getTimestampDate } from '@/lib/dates/timestamp';
 
 export function BackupStatus(): ReactNode {
   const { t } = useTranslation('backup');
-  const { lastExportedAt } = useSettings();
+  const lastExportedAt = useSetting('lastExportedAt');
   const formatDate = useDateFormatter();
 
   return (

@@ -14,7 +14,7 @@ import { Touchable } from '@/components/touchable';
 import { artworkGradients } from '@/constants/colors';
 import { minTouchTarget, spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
-import { useSettings, useUpdateSettings } from '@/data/settings/settings-hooks';
+import { useSetting, useUpdateSettings } from '@/data/settings/settings-hooks';
 import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { languages } from '@/i18n/languages';
 
@@ -35,7 +35,7 @@ export function OnboardingScreen(): ReactNode {
   const isCompact = useWindowDimensions().height < minRegularHeight;
   const isShortWindow = useIsShortWindow();
   const locale = useLocale();
-  const { hasCompletedOnboarding } = useSettings();
+  const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   const { mutate: updateSettings } = useUpdateSettings();
 
   if (hasCompletedOnboarding) return <Redirect href="/" />;

@@ -8,7 +8,7 @@ import { Text } from '@/components/text';
 import { spacing } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { userStatusValues } from '@/data/settings/settings';
-import { useSettings, useUpdateSettings } from '@/data/settings/settings-hooks';
+import { useSetting, useUpdateSettings } from '@/data/settings/settings-hooks';
 import { getCurrentTimestamp } from '@/lib/dates/timestamp';
 
 /** The window width below which the four chips form two even rows. */
@@ -16,7 +16,7 @@ const minSingleRowWidths = { 'zh-Hans': 340, 'zh-Hant': 340, en: 440 };
 
 export function UserStatusCard(): ReactNode {
   const { t } = useTranslation('settings');
-  const { userStatus } = useSettings();
+  const userStatus = useSetting('userStatus');
   const { mutate: updateSettings } = useUpdateSettings();
   const { language } = useLocale();
   const { width, fontScale } = useWindowDimensions();

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import type { ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { useSettings } from '@/data/settings/settings-hooks';
+import { useSetting } from '@/data/settings/settings-hooks';
 import { DuePlans } from '@/features/plans/due-plans';
 import { SuggestionCard } from '@/features/suggestions/suggestion-card';
 import { openDevotional } from '@/lib/navigation';
@@ -17,7 +17,7 @@ import { useDisplayedDate } from './use-displayed-date';
 import { WeekStrip } from './week-strip';
 
 export function TodayScreen(): ReactNode {
-  const { hasCompletedOnboarding } = useSettings();
+  const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   const { date, pinDate, unpinDate } = useDisplayedDate();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   useScrollToTop(scrollViewRef);
