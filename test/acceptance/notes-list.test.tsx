@@ -146,3 +146,15 @@ test('search results are current after a note is edited', async () => {
 
   expect(screen.getByText('没有符合的记录')).toBeVisible();
 });
+
+test('a hidden list reloads when it is shown, and not on an autosave', async () => {
+  await renderWithRecords('/notes', { notes: [note] });
+  await pressElement(screen.getByLabelText(/^笔记, /));
+  await typeText('我的笔记', '有人同行');
+  await advanceTime(2000);
+  expect(screen.getByText(note.text, { includeHiddenElements: true })).toBeOnTheScreen();
+
+  await pressControl('完成');
+
+  expect(screen.getByText('有人同行')).toBeVisible();
+});

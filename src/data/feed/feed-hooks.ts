@@ -40,9 +40,8 @@ export function useFeed(filter: FeedFilter, query: string): UseInfiniteQueryResu
       items.length === feedPageSize ? request.offset + feedPageSize : null,
     select: mergePages,
     placeholderData: keepPreviousData,
-    enabled: query.length <= maxQueryLength,
-    // A search can scan every record. It waits for focus, or each autosave would repeat it.
-    subscribed: isFocused || query === '',
+    // A hidden feed refreshes on focus. Otherwise each highlight and autosave would reload it.
+    enabled: isFocused && query.length <= maxQueryLength,
   });
 }
 

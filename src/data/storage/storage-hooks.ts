@@ -1,21 +1,26 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { useServices } from '@/contexts/services-context';
 import { useIsEnglishInstalled } from '@/data/english/english-hooks';
-import { createRecordsKey, useRecordsQuery } from '@/data/query/record-hooks';
-import { useSettings } from '@/data/settings/settings-hooks';
+import { createRecordsKey } from '@/data/query/record-hooks';
+import { useSetting } from '@/data/settings/settings-hooks';
 import { useToday } from '@/hooks/use-today';
 
 import { getDatabaseByteCount, isExportOverdue, userRecordTables } from './storage-queries';
 
 export function useIsExportOverdue(): boolean {
-  const { lastExportedAt } = useSettings();
+  const { recordsDatabase } = useServices();
+  const lastExportedAt = useSetting('lastExportedAt');
   const today = useToday();
-  const query = useRecordsQuery(
-    createRecordsKey(userRecordTables, 'isExportOverdue', lastExportedAt, today),
-    (database) => isExportOverdue(database, lastExportedAt, today)
-  );
+  const isFocused = useIsFocused();
+  const query = useQuery({
+    queryKey: createRecordsKey(userRecordTables, 'isExportOverdue', lastExportedAt, today),
+    queryFn: () => isExportOverdue(recordsDatabase, lastExportedAt, today),
+    // Almost every write invalidates this query, so a hidden tab waits for focus.
+    enabled: isFocused,
+  });
   return query.data ?? false;
 }
 

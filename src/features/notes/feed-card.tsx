@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,6 +62,11 @@ function useAccessibilityLabel({ record, scriptureExcerpt, textExcerpt }: FeedIt
   ].join(', ');
 }
 
+/** A refetch keeps the identity of an item only if its index is unchanged. */
+function arePropsEqual(previousProps: FeedCardProps, nextProps: FeedCardProps): boolean {
+  return replaceEqualDeep(previousProps, nextProps) === previousProps;
+}
+
 export const FeedCard = memo(function FeedCard({ item, onDelete }: FeedCardProps): ReactNode {
   const { record, scriptureExcerpt, textExcerpt } = item;
   const { formatRange } = useReferenceFormatter();
@@ -91,7 +97,7 @@ export const FeedCard = memo(function FeedCard({ item, onDelete }: FeedCardProps
       {hasText && <TextExcerpt segments={textExcerpt} />}
     </SwipeableCard>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: 14 },

@@ -16,7 +16,7 @@ import { FeedCard } from './feed-card';
 
 interface FeedListProps {
   feed: FeedPage;
-  onEndReached: () => void;
+  onEndReached: (() => void) | null;
 }
 
 export function FeedList({ feed: { items, request }, onEndReached }: FeedListProps): ReactNode {

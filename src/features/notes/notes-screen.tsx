@@ -61,9 +61,9 @@ export function NotesScreen(): ReactNode {
     setSearchText(null);
   };
 
-  const loadNextPage = (): void => {
-    if (feedQuery.hasNextPage) void feedQuery.fetchNextPage({ cancelRefetch: false });
-  };
+  // Appending a page to a hidden feed would mark its outdated pages as fresh.
+  const canLoadNextPage = feedQuery.isEnabled && feedQuery.hasNextPage;
+  const loadNextPage = (): void => void feedQuery.fetchNextPage({ cancelRefetch: false });
 
   if (feedQuery.data?.hasRecords === false) {
     // This state has no controls, so a filter would silently hide the next record.
@@ -88,7 +88,7 @@ export function NotesScreen(): ReactNode {
         <QueryContent query={feedQuery}>
           {(feed) =>
             feed.items.length > 0 ? (
-              <FeedList feed={feed} onEndReached={loadNextPage} />
+              <FeedList feed={feed} onEndReached={canLoadNextPage ? loadNextPage : null} />
             ) : (
               <NoMatchesState hasQuery={feed.request.query !== ''} onClear={clearFilters} />
             )

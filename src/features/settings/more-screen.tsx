@@ -12,22 +12,29 @@ import { useIsExportOverdue } from '@/data/storage/storage-hooks';
 import { ToolGrid } from './tool-grid';
 import { UserStatusCard } from './user-status-card';
 
+function ExportNotice(): ReactNode {
+  const { t } = useTranslation('settings');
+  const isExportOverdue = useIsExportOverdue();
+
+  if (!isExportOverdue) return null;
+  return (
+    <Notice
+      icon="hard-drive"
+      message={t('more.exportNotice')}
+      action={{ label: t('more.exportAction'), onPress: () => router.navigate('/backup') }}
+    />
+  );
+}
+
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'downloads', 'backup']);
-  const isExportOverdue = useIsExportOverdue();
 
   return (
     <Screen>
       <TabHeader title={t('common:tabs.more')} />
       <ScreenScrollView>
         <ToolGrid />
-        {isExportOverdue && (
-          <Notice
-            icon="hard-drive"
-            message={t('more.exportNotice')}
-            action={{ label: t('more.exportAction'), onPress: () => router.navigate('/backup') }}
-          />
-        )}
+        <ExportNotice />
         <UserStatusCard />
         <ListCard>
           <ListRow
