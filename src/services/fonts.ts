@@ -2,6 +2,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { loadAsync } from 'expo-font';
 
 import { serifFonts } from '@/constants/fonts';
+import type { Language } from '@/i18n/languages';
 
 import latinRegular from '../../assets/generated/fonts/Literata_400Regular.ttf';
 import latinBold from '../../assets/generated/fonts/Literata_700Bold.ttf';
@@ -10,14 +11,18 @@ import simplifiedBold from '../../assets/generated/fonts/NotoSerifSC_700Bold.ttf
 import traditionalRegular from '../../assets/generated/fonts/NotoSerifTC_400Regular.ttf';
 import traditionalBold from '../../assets/generated/fonts/NotoSerifTC_700Bold.ttf';
 
-export function loadFonts(): Promise<void> {
-  return loadAsync({
-    ...Feather.font,
-    [serifFonts['zh-Hans'].regular]: simplifiedRegular,
-    [serifFonts['zh-Hans'].bold]: simplifiedBold,
-    [serifFonts['zh-Hant'].regular]: traditionalRegular,
-    [serifFonts['zh-Hant'].bold]: traditionalBold,
-    [serifFonts.en.regular]: latinRegular,
-    [serifFonts.en.bold]: latinBold,
-  });
+const fontAssets = {
+  'zh-Hans': { regular: simplifiedRegular, bold: simplifiedBold },
+  'zh-Hant': { regular: traditionalRegular, bold: traditionalBold },
+  en: { regular: latinRegular, bold: latinBold },
+};
+
+function loadSerifFonts(language: Language): Promise<void> {
+  const { regular, bold } = serifFonts[language];
+  return loadAsync({ [regular]: fontAssets[language].regular, [bold]: fontAssets[language].bold });
+}
+
+/** Loads the icon font and the serif fonts of `languages`. expo-font skips a loaded font. */
+export async function loadFonts(languages: readonly Language[]): Promise<void> {
+  await Promise.all([loadAsync(Feather.font), ...languages.map(loadSerifFonts)]);
 }

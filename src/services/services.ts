@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Language } from '@/i18n/languages';
 import type { Database } from '@/lib/database/database';
 
 import type { AudioApi } from './audio-api';
@@ -17,7 +18,7 @@ import type { System } from './system';
 export interface Services {
   openRecordsDatabase: () => Promise<Database>;
   openScriptureDatabase: () => Promise<Database>;
-  loadFonts: () => Promise<void>;
+  loadFonts: (languages: readonly Language[]) => Promise<void>;
   createId: () => string;
   setKeepAwake: (isEnabled: boolean, tag: string) => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;

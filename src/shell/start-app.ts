@@ -4,8 +4,10 @@ import type { AppServices } from '@/contexts/services-context';
 import { loadReadingState } from '@/data/reading/reading-store';
 import { createSettingsQuery } from '@/data/settings/settings-hooks';
 import { i18n } from '@/i18n/i18n';
-import { selectLanguage } from '@/i18n/languages';
+import { getDefaultScript, selectLanguage } from '@/i18n/languages';
+import type { Language } from '@/i18n/languages';
 import { prepareRecordsDatabase } from '@/lib/database/records-database';
+import type { Script } from '@/lib/scripture/script';
 import type { Services } from '@/services/services';
 
 async function openStorage(services: Services, queryClient: QueryClient): Promise<AppServices> {
@@ -19,13 +21,23 @@ async function openStorage(services: Services, queryClient: QueryClient): Promis
   return { ...services, recordsDatabase, scriptureDatabase };
 }
 
+/** English scripture can appear in any locale. `BackgroundTasks` loads the remaining fonts. */
+function getFontLanguages(language: Language, script: Script | null): Language[] {
+  const isTraditional = (script ?? getDefaultScript(language)) === 'traditional';
+  return [language, isTraditional ? 'zh-Hant' : 'zh-Hans', 'en'];
+}
+
 /** Loads what the first frame needs. It deletes nothing on failure, so it is safe to repeat. */
 export async function startApp(services: Services, queryClient: QueryClient): Promise<AppServices> {
   // The failure screen uses the device's language if the settings cannot be read.
-  await i18n.changeLanguage(selectLanguage(services.system.getLanguageTags()));
+  const deviceLanguage = selectLanguage(services.system.getLanguageTags());
+  await i18n.changeLanguage(deviceLanguage);
   const [appServices] = await Promise.all([
     openStorage(services, queryClient),
-    services.loadFonts(),
+    services.loadFonts(getFontLanguages(deviceLanguage, null)),
   ]);
+
+  const settings = await queryClient.fetchQuery(createSettingsQuery(appServices.recordsDatabase));
+  await services.loadFonts(getFontLanguages(settings.language ?? deviceLanguage, settings.script));
   return appServices;
 }

@@ -67,3 +67,38 @@ test('Retry recovers from a render error', async () => {
   expect(screen.queryByText('这个页面出了问题')).toBeNull();
   consoleError.mockRestore();
 });
+
+/** Only the fonts of `loadableLanguages` ever finish loading. */
+function createFontLoader(loadableLanguages) {
+  return (languages) =>
+    new Promise((resolve) => {
+      if (languages.every((language) => loadableLanguages.includes(language))) resolve();
+    });
+}
+
+test('start-up does not wait for the fonts of the unused script', async () => {
+  const services = await createTestServices();
+  services.loadFonts = createFontLoader(['zh-Hans', 'en']);
+
+  await renderApp(services);
+
+  expect(screen.getByRole('tab', { name: '今日' })).toBeVisible();
+});
+
+test('start-up waits for the fonts of the stored script', async () => {
+  const services = await createTestServices({ script: 'traditional' });
+  services.loadFonts = createFontLoader(['zh-Hans', 'en']);
+
+  await renderApp(services);
+
+  expect(screen.queryByRole('tab', { name: '今日' })).toBeNull();
+});
+
+test('the fonts of every language load after start-up', async () => {
+  const services = await createTestServices();
+  const loadFonts = jest.spyOn(services, 'loadFonts');
+
+  await renderApp(services);
+
+  expect(loadFonts).toHaveBeenLastCalledWith(['zh-Hans', 'zh-Hant', 'en']);
+});

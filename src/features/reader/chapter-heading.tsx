@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ReadingText } from '@/components/reading-text';
 import { ScreenColumn } from '@/components/screen';
 import { Text } from '@/components/text';
-import { serifFonts } from '@/constants/fonts';
+import { scriptureFonts } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
+import { useLocale } from '@/contexts/locale-context';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 import type { ChapterReference } from '@/lib/scripture/reference';
 
@@ -16,13 +17,18 @@ interface ChapterHeadingProps {
 
 export function ChapterHeading({ reference, psalmTitle }: ChapterHeadingProps): ReactNode {
   const { formatBook, formatChapter } = useReferenceFormatter();
+  const { script } = useLocale();
   return (
     <ScreenColumn style={styles.heading}>
       <View accessible role="heading" aria-label={formatChapter(reference)}>
         <Text variant="label" color="accent" style={[styles.centered, styles.book]}>
           {formatBook(reference.book)}
         </Text>
-        <Text color="primary" maxFontSizeMultiplier={1.4} style={[styles.centered, styles.chapter]}>
+        <Text
+          color="primary"
+          maxFontSizeMultiplier={1.4}
+          style={[styles.centered, styles.chapter, { fontFamily: scriptureFonts[script].bold }]}
+        >
           {reference.chapter}
         </Text>
       </View>
@@ -39,5 +45,5 @@ const styles = StyleSheet.create({
   heading: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
   centered: { textAlign: 'center' },
   book: { letterSpacing: 2 },
-  chapter: { fontFamily: serifFonts['zh-Hans'].bold, fontSize: 46, lineHeight: 58 },
+  chapter: { fontSize: 46, lineHeight: 58 },
 });
