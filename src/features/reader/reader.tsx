@@ -2,24 +2,21 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryContent } from '@/components/query-content';
 import { usePlayerChapterChange } from '@/data/audio/player-hooks';
 import { useRecordHistory } from '@/data/history/history-hooks';
 import { VerseNotesSheet } from '@/features/notes/verse-notes-sheet';
 import { StudySheet } from '@/features/study/study-sheet';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 import { isSameChapter } from '@/lib/scripture/reference';
-import type { VerseRange } from '@/lib/scripture/reference';
+import type { ChapterReference, VerseRange } from '@/lib/scripture/reference';
 
-import { ChapterSwipe } from './chapter-swipe';
-import { ChapterView } from './chapter-view';
+import { ChapterLoader } from './chapter-loader';
 import { IndexPane } from './index-pane';
 import { ReaderHeader } from './reader-header';
 import { useEffectiveDisplayMode } from './reader-layout';
 import { openBibleTab } from './reader-navigation';
 import type { ReaderTarget } from './reader-target';
 import { ReturnChip, returnChipInset } from './return-chip';
-import { useChapterContent } from './use-chapter-content';
 import { useReaderLocation } from './use-reader-location';
 
 interface ReaderProps {
@@ -33,17 +30,21 @@ interface ReaderProps {
   children?: ReactNode;
 }
 
+/** A component of its own, so that the states of its mutation do not render the reader. */
+function HistoryRecorder({ reference }: { reference: ChapterReference }): ReactNode {
+  useRecordHistory(reference);
+  return null;
+}
+
 export function Reader({ target, isPushed, planPassage, children }: ReaderProps): ReactNode {
   const isTablet = useIsTablet();
   const mode = useEffectiveDisplayMode();
   const { location, moveTo, jumpTo, clearReturnPosition } = useReaderLocation(target);
-  const contentQuery = useChapterContent(location);
   const [notesRange, setNotesRange] = useState<VerseRange | null>(null);
   const [studyRange, setStudyRange] = useState<VerseRange | null>(null);
   const currentChapter = { book: location.position.book, chapter: location.position.chapter };
   const returnPosition = planPassage ? null : location.returnPosition;
 
-  useRecordHistory(currentChapter);
   usePlayerChapterChange((chapter, previousChapter) => {
     if (isSameChapter(previousChapter, currentChapter)) moveTo(chapter);
   });
@@ -58,22 +59,15 @@ export function Reader({ target, isPushed, planPassage, children }: ReaderProps)
           hasBackButton={isPushed}
         />
         <View style={styles.fill}>
-          <QueryContent query={contentQuery}>
-            {(content) => (
-              <ChapterSwipe reference={content.location.position} onOpenChapter={moveTo}>
-                <ChapterView
-                  key={content.location.key}
-                  content={content}
-                  mode={mode}
-                  planPassage={planPassage}
-                  bottomInset={returnPosition ? returnChipInset : 0}
-                  onOpenChapter={moveTo}
-                  onOpenNotes={setNotesRange}
-                  onStudy={setStudyRange}
-                />
-              </ChapterSwipe>
-            )}
-          </QueryContent>
+          <ChapterLoader
+            location={location}
+            mode={mode}
+            planPassage={planPassage}
+            bottomInset={returnPosition ? returnChipInset : 0}
+            onOpenChapter={moveTo}
+            onOpenNotes={setNotesRange}
+            onStudy={setStudyRange}
+          />
           {returnPosition && (
             <ReturnChip
               position={returnPosition}
@@ -84,6 +78,7 @@ export function Reader({ target, isPushed, planPassage, children }: ReaderProps)
         </View>
         {children}
       </View>
+      <HistoryRecorder reference={currentChapter} />
       <VerseNotesSheet range={notesRange} onClose={() => setNotesRange(null)} />
       <StudySheet range={studyRange} onClose={() => setStudyRange(null)} />
     </View>

@@ -1,3 +1,5 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useCallback } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +7,7 @@ import { EmptyState } from '@/components/empty-state';
 import { Notice } from '@/components/notice';
 import { useReferenceError } from '@/components/picker/use-reference-error';
 import { ScreenList } from '@/components/screen-list';
-import type { SearchResponse } from '@/data/search/search-hooks';
+import type { SearchResponse, SearchResult } from '@/data/search/search-hooks';
 import { isValidReference } from '@/lib/scripture/parse-reference';
 import type { ParsedReference } from '@/lib/scripture/parse-reference';
 import type { VerseRange } from '@/lib/scripture/reference';
@@ -31,6 +33,10 @@ export function SearchResults({
   const { t } = useTranslation('search');
   const referenceError = useReferenceError(reference);
   const { keywords, scope, matches, results } = response;
+  const renderResult = useCallback<ListRenderItem<SearchResult>>(
+    ({ item }) => <ResultRow result={item} onPress={() => onOpen(item.range)} />,
+    [onOpen]
+  );
 
   if (results.length === 0 && reference.kind === 'unrecognized') {
     const hasMatchesElsewhere = matches.length > 0;
@@ -55,7 +61,7 @@ export function SearchResults({
       key={[scope, ...keywords].join()}
       testID="search-results"
       data={results}
-      renderItem={({ item }) => <ResultRow result={item} onPress={() => onOpen(item.range)} />}
+      renderItem={renderResult}
       ItemSeparatorComponent={null}
       ListHeaderComponent={
         <>

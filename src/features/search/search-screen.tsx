@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -27,6 +27,26 @@ import { useSearchInput } from './use-search-input';
 
 const parametersSchema = z.object({ query: z.string().default('') });
 
+/** The returned function is stable, so that a keystroke does not render the previous results. */
+function useOpenResult(
+  searchText: string,
+  addRecentSearch: (searchText: string) => void
+): (range: VerseRange) => void {
+  const searchTextRef = useRef(searchText);
+  useEffect(() => {
+    searchTextRef.current = searchText;
+  }, [searchText]);
+
+  return useCallback(
+    (range) => {
+      Keyboard.dismiss();
+      addRecentSearch(searchTextRef.current);
+      openPassage(range);
+    },
+    [addRecentSearch]
+  );
+}
+
 function Search({ initialText }: { initialText: string }): ReactNode {
   const { t } = useTranslation('search');
   const { text, query, reference, fieldKey, changeText, replaceText } = useSearchInput(initialText);
@@ -35,12 +55,7 @@ function Search({ initialText }: { initialText: string }): ReactNode {
   const { mutate: addRecentSearch } = useAddRecentSearch();
   const matches = search.data?.matches ?? [];
   const isReference = reference.kind !== 'unrecognized';
-
-  const openResult = (range: VerseRange): void => {
-    Keyboard.dismiss();
-    addRecentSearch(isReference ? text : query);
-    openPassage(range);
-  };
+  const openResult = useOpenResult(isReference ? text : query, addRecentSearch);
 
   return (
     <Screen>
