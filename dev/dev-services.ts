@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { shareDatabase } from '@/lib/database/share-database';
 import { createDeviceServices } from '@/services/device-services';
 import { deviceFileStorage } from '@/services/file-storage';
 import type { Services } from '@/services/services';
@@ -25,7 +26,7 @@ export function createDevServices(): Services {
   const deviceServices = createDeviceServices({ assetId, contentHash: manifest.contentHash });
   const phoneServices: Services = {
     ...deviceServices,
-    openRecordsDatabase: openDevRecordsDatabase,
+    openRecordsDatabase: shareDatabase(openDevRecordsDatabase),
     audioPlayer: addLoadLatency(deviceServices.audioPlayer),
     network: standInNetwork,
     audioApi: createStandInAudioApi(deviceFileStorage),

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createDatabase } from '@/lib/database/database';
+import { shareDatabase } from '@/lib/database/share-database';
 
 import { createAudioApi } from './audio-api';
 import { createDeviceAudioPlayer } from './audio-player';
@@ -29,8 +30,10 @@ export function createDeviceServices(
   });
 
   return {
-    openRecordsDatabase: async () => createDatabase(await openDatabaseAsync('records.db')),
-    openScriptureDatabase: () => openScriptureDatabase(scriptureAsset),
+    openRecordsDatabase: shareDatabase(async () =>
+      createDatabase(await openDatabaseAsync('records.db'))
+    ),
+    openScriptureDatabase: shareDatabase(() => openScriptureDatabase(scriptureAsset)),
     loadFonts,
     createId: randomUUID,
     setKeepAwake,
