@@ -1,4 +1,7 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -11,13 +14,33 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
-/** A dialog on Android, and inline wheels on iOS. */
-export function DeviceDateTimePicker({ onChange, ...props }: DateTimePickerProps): ReactNode {
+// The library's component reopens its dialog on every render, which discards the selection.
+function AndroidDialog({ mode, value, onChange, onDismiss }: DateTimePickerProps): ReactNode {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      onDismiss,
+      onValueChange: (_, date) => onChange(date),
+    })
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+function IosWheels({ onChange, ...props }: DateTimePickerProps): ReactNode {
   return (
     <NativeDateTimePicker
       {...props}
-      display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-      onValueChange={(_, value) => onChange(value)}
+      display="spinner"
+      onValueChange={(_, date) => onChange(date)}
     />
   );
 }
+
+export const DeviceDateTimePicker = Platform.OS === 'android' ? AndroidDialog : IosWheels;

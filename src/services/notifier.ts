@@ -32,6 +32,15 @@ async function createChannel(): Promise<void> {
   });
 }
 
+// Android 13 reports `denied` for a permission that has not been requested yet.
+function parsePermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
 async function scheduleNotification(
   identifier: string,
   { title, body, path }: NotificationContent,
@@ -58,13 +67,13 @@ export function createDeviceNotifier(): Notifier {
     async getPermission() {
       // Before Android 13 permission is granted without a request, and the channel is still needed.
       await createChannel();
-      return (await Notifications.getPermissionsAsync()).status;
+      return parsePermission(await Notifications.getPermissionsAsync());
     },
 
     async requestPermission() {
       // Android 13 shows the permission prompt only after a channel exists.
       await createChannel();
-      return (await Notifications.requestPermissionsAsync()).status;
+      return parsePermission(await Notifications.requestPermissionsAsync());
     },
 
     schedule: (id, date, content) =>
