@@ -12,6 +12,7 @@ import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/contexts/theme-context';
 import { useBackHandler } from '@/hooks/use-back-handler';
 
+import { useModalSheet } from './behind-sheets';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -98,6 +99,7 @@ function OpenSheet(props: SheetProps): ReactNode {
   const modalRef = useRef<BottomSheetModal>(null);
 
   useBackHandler(onClose);
+  useModalSheet(backdrop === 'dimmed');
 
   useEffect(() => {
     const modal = modalRef.current;

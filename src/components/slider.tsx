@@ -16,6 +16,7 @@ export function Slider({ label, style, ...props }: SliderProps): ReactNode {
     <NativeSlider
       {...props}
       accessibilityLabel={label}
+      accessibilityValue={{ text: props['aria-valuetext'], ...props.accessibilityValue }}
       minimumTrackTintColor={colors.primary}
       maximumTrackTintColor={colors.border}
       thumbTintColor={colors.primary}

@@ -20,7 +20,12 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   const fontFamily = isSerif ? serifFonts[language].bold : undefined;
 
   return (
-    <NativeText {...props} style={[styles[variant], { color: colors[color], fontFamily }, style]} />
+    <NativeText
+      {...props}
+      // Unlike View, the native Text does not map aria-live.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
+      style={[styles[variant], { color: colors[color], fontFamily }, style]}
+    />
   );
 }
 

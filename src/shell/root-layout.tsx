@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { BehindSheets } from '@/components/behind-sheets';
 import { ToastHost } from '@/components/toast-host';
 import { useTheme } from '@/contexts/theme-context';
 import { PlayerSheet } from '@/features/audio/player-sheet';
@@ -19,12 +20,14 @@ export function RootLayout(): ReactNode {
       <KeyboardProvider preload={false}>
         <PlayerProvider>
           <BottomSheetModalProvider>
-            <Stack
-              screenOptions={{
-                headerShown: false,
-                contentStyle: { backgroundColor: colors.background },
-              }}
-            />
+            <BehindSheets>
+              <Stack
+                screenOptions={{
+                  headerShown: false,
+                  contentStyle: { backgroundColor: colors.background },
+                }}
+              />
+            </BehindSheets>
             <PlayerSheet />
           </BottomSheetModalProvider>
         </PlayerProvider>
