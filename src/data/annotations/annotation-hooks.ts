@@ -1,10 +1,12 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import type { QueryKey, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/services-context';
-import { createRecordsKey, useRecordsMutation, useRecordsQuery } from '@/data/query/record-hooks';
+import { createRecordsKey, useRecordsMutation } from '@/data/query/record-hooks';
 import { useUndoableMutation } from '@/data/query/use-undoable-mutation';
 import type { UndoableMutation } from '@/data/query/use-undoable-mutation';
 import { i18n } from '@/i18n/i18n';
+import type { SqlExecutor } from '@/lib/database/database';
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { getCurrentTimestamp } from '@/lib/dates/timestamp';
 import { expandToMergedVerses } from '@/lib/scripture/reference';
@@ -22,13 +24,21 @@ interface HighlightChange {
   color: HighlightColor | null;
 }
 
-export function useChapterAnnotations({
-  book,
-  chapter,
-}: ChapterReference): UseQueryResult<ChapterAnnotations> {
-  return useRecordsQuery(createRecordsKey(annotationTables, 'chapter', book, chapter), (database) =>
-    getChapterAnnotations(database, { book, chapter })
-  );
+export function createChapterAnnotationsQuery(
+  database: SqlExecutor,
+  { book, chapter }: ChapterReference
+): { queryKey: QueryKey; queryFn: () => Promise<ChapterAnnotations> } {
+  return {
+    queryKey: createRecordsKey(annotationTables, 'chapter', book, chapter),
+    queryFn: () => getChapterAnnotations(database, { book, chapter }),
+  };
+}
+
+export function useChapterAnnotations(
+  reference: ChapterReference
+): UseQueryResult<ChapterAnnotations> {
+  const { recordsDatabase } = useServices();
+  return useQuery(createChapterAnnotationsQuery(recordsDatabase, reference));
 }
 
 export function useSetHighlight(): UseMutationResult<void, Error, HighlightChange> {

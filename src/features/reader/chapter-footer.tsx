@@ -11,7 +11,7 @@ import { getNextChapter, getPreviousChapter } from '@/lib/scripture/reference';
 import type { ChapterReference } from '@/lib/scripture/reference';
 
 import { useTextPaneWidth } from './reader-layout';
-import { useChapterQueries } from './use-chapter-content';
+import { usePreloadChapter } from './use-chapter-content';
 import { useFittedChapterLabel } from './use-fitted-chapter-label';
 
 interface ChapterLinkProps {
@@ -35,8 +35,8 @@ function ChapterLink({ direction, reference, onOpenChapter }: ChapterLinkProps):
   const chapter = useReferenceFormatter().formatChapter(reference);
   const maxLabelWidth = useTextPaneWidth() / 2 - reservedWidth;
   const label = useFittedChapterLabel(reference, labelFontSize, maxLabelWidth);
-  // Preloads the chapter, so that a tap or a swipe does not wait for the databases.
-  useChapterQueries(reference);
+  // A tap or a swipe then does not wait for the databases.
+  usePreloadChapter(reference);
 
   const unit = reference.book === psalmsBook ? 'psalm' : 'chapter';
   const chipProps = {

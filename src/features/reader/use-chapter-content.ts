@@ -4,7 +4,10 @@ import { useMemo, useState } from 'react';
 
 import { useLocale } from '@/contexts/locale-context';
 import { useServices } from '@/contexts/services-context';
-import { useChapterAnnotations } from '@/data/annotations/annotation-hooks';
+import {
+  createChapterAnnotationsQuery,
+  useChapterAnnotations,
+} from '@/data/annotations/annotation-hooks';
 import type { ChapterAnnotations } from '@/data/annotations/chapter-annotations';
 import type { AlignedVerse } from '@/data/english/alignment';
 import { createAlignedChapterQuery } from '@/data/english/english-hooks';
@@ -28,6 +31,22 @@ export function useChapterQueries(
     useQuery(createAlignedChapterQuery(scriptureDatabase, reference, script)),
     useChapterAnnotations(reference),
   ];
+}
+
+/** Like `useChapterQueries`, but the results do not render the caller. */
+export function usePreloadChapter(reference: ChapterReference): void {
+  const { recordsDatabase, scriptureDatabase } = useServices();
+  const { script } = useLocale();
+  useQuery({
+    ...createAlignedChapterQuery(scriptureDatabase, reference, script),
+    notifyOnChangeProps: [],
+  });
+  useQuery({
+    ...createChapterAnnotationsQuery(recordsDatabase, reference),
+    notifyOnChangeProps: [],
+    // After a write it is refetched when it opens, so that it does not delay the visible chapter.
+    enabled: (query) => query.state.data === undefined,
+  });
 }
 
 /** `data` remains the previous chapter until both the text and the annotations have loaded. */
