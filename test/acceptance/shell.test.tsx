@@ -102,3 +102,11 @@ test('the fonts of every language load after start-up', async () => {
 
   expect(loadFonts).toHaveBeenLastCalledWith(['zh-Hans', 'zh-Hant', 'en']);
 });
+
+test('a screen reader cannot reach the screen behind a modal sheet', async () => {
+  await renderApp(await createTestServices(), '/settings');
+
+  await pressControl(/^界面语言/);
+
+  expect(screen.queryByRole('button', { name: '返回' })).toBeNull();
+});
