@@ -9,6 +9,7 @@ import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message'
 
 import { overlayColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { useTheme } from '@/contexts/theme-context';
 import type { ToastContent } from '@/lib/toast';
 
 import { Notice } from './notice';
@@ -21,6 +22,8 @@ const animationConfig = { type: 'timing', duration: 0 } as const;
 
 function ToastMessage({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactNode {
   const { message, tone, action } = props;
+  const { colors } = useTheme();
+  const noticeTone = tone === 'error' ? 'error' : 'primary';
 
   useEffect(() => {
     if (isVisible) AccessibilityInfo.announceForAccessibility(message);
@@ -35,11 +38,14 @@ function ToastMessage({ props, isVisible, hide }: ToastConfigParams<ToastContent
   };
 
   return (
-    <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
+    <Animated.View
+      entering={FadeInDown.duration(180)}
+      style={[styles.toast, { borderColor: colors[noticeTone] }]}
+    >
       <Notice
         message={message}
         icon={tone === 'error' ? 'alert-circle' : 'check-circle'}
-        tone={tone === 'error' ? 'error' : 'primary'}
+        tone={noticeTone}
         action={action && { label: action.label, onPress: runAction }}
       />
     </Animated.View>
@@ -73,7 +79,8 @@ const styles = StyleSheet.create({
   toast: {
     width: '90%',
     maxWidth: 480,
-    borderRadius: radii.card,
+    borderWidth: 1,
+    borderRadius: radii.card + 1,
     boxShadow: `0 6px 24px ${overlayColors.shadow}`,
   },
 });

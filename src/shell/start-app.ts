@@ -32,10 +32,10 @@ export async function startApp(services: Services, queryClient: QueryClient): Pr
   // The failure screen uses the device's language if the settings cannot be read.
   const deviceLanguage = selectLanguage(services.system.getLanguageTags());
   await i18n.changeLanguage(deviceLanguage);
-  const [appServices] = await Promise.all([
-    openStorage(services, queryClient),
-    services.loadFonts(getFontLanguages(deviceLanguage, null)),
-  ]);
+  const storage = openStorage(services, queryClient);
+  // The failure screen needs its fonts too. A font failure recurs in the second call below.
+  await Promise.allSettled([storage, services.loadFonts(getFontLanguages(deviceLanguage, null))]);
+  const appServices = await storage;
 
   const settings = await queryClient.fetchQuery(createSettingsQuery(appServices.recordsDatabase));
   await services.loadFonts(getFontLanguages(settings.language ?? deviceLanguage, settings.script));

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/divider';
 import { ReadingText } from '@/components/reading-text';
 import { Text } from '@/components/text';
+import { scriptureFonts } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
+import { useLocale } from '@/contexts/locale-context';
 import { useReferenceFormatter } from '@/hooks/use-reference-formatter';
 
 import { BreathingGuide } from './breathing-guide';
@@ -26,11 +28,15 @@ interface MeditationContentProps {
 function ReadStep({ devotional }: { devotional: DatedDevotional }): ReactNode {
   const { t } = useTranslation('today');
   const { formatRange } = useReferenceFormatter();
+  const { script } = useLocale();
 
   return (
     <>
       <View>
-        <Text variant="heading" style={styles.centered}>
+        <Text
+          variant="heading"
+          style={[styles.centered, { fontFamily: scriptureFonts[script].bold }]}
+        >
           {formatRange(devotional.passage)}
         </Text>
         <Text variant="control" color="textSecondary" style={styles.centered}>
