@@ -19,6 +19,7 @@ test('the end of a book starts the next one, and the reader follows', async ({ p
 
   await expect(page.getByRole('heading', { name: '马太福音 第1章' }).last()).toBeVisible();
   await expect(page.getByText(/^0:0[2-9]$/)).toBeVisible();
+  await page.keyboard.press('Escape');
   await expect(page.getByRole('button', { name: '目录：马太福音 1' })).toBeVisible();
 });
 
