@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 
 import { AppRoot } from '@/app-root';
 
@@ -10,8 +11,8 @@ import { StandInBanner } from './stand-in-banner';
 const services = createDevServices();
 
 registerRootComponent(() => (
-  <>
+  <View style={{ flex: 1 }}>
     <AppRoot services={services} />
     {manifest.isStandIn && <StandInBanner />}
-  </>
+  </View>
 ));
